@@ -4,6 +4,7 @@ import path from 'node:path';
 export const rootDirectory = path.resolve(import.meta.dirname, '../..');
 export const serverDirectory = path.join(rootDirectory, 'server');
 export const expoCliPath = path.join(rootDirectory, 'node_modules/expo/bin/cli');
+export const offlineExpoEnvironment = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export function exitWithMessage(message: string): never {
   console.error(message);
