@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes, spacing } from '../styles/theme';
+
+export interface Layout {
+  width: number;
+  height: number;
+  isTablet: boolean;
+  isLandscape: boolean;
+  /** The horizontal padding of a page. */
+  gutter: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const isTablet = width >= sizes.tabletMinWidth;
+  return { width, height, isTablet, isLandscape: width > height, gutter: isTablet ? spacing.xl : spacing.lg };
+}

@@ -1,0 +1,2 @@
+// Each export is one namespace, named as in useTranslation('<namespace>').
+export { common } from './common';

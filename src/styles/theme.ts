@@ -1,0 +1,81 @@
+export const colors = {
+  primary: '#4F46E5',
+  primaryTint: '#EEF2FF',
+  primarySoft: '#A5B4FC',
+  onPrimary: '#FFFFFF',
+
+  background: '#F9FAFB',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F3F4F6',
+  surfaceInverse: '#111827',
+  border: '#E5E7EB',
+  borderStrong: '#D1D5DB',
+  backdrop: 'rgba(17, 24, 39, 0.5)',
+  transparent: 'transparent',
+
+  text: '#111827',
+  textSecondary: '#4B5563',
+  textMuted: '#6B7280',
+  textDisabled: '#D1D5DB',
+
+  success: '#10B981',
+  successText: '#047857',
+  successTint: '#D1FAE5',
+  successSurface: '#ECFDF5',
+
+  warning: '#F59E0B',
+  warningStrong: '#D97706',
+  warningText: '#92400E',
+  warningTint: '#FEF3C7',
+
+  danger: '#EF4444',
+  dangerText: '#B91C1C',
+  dangerTint: '#FEF2F2',
+
+  signageBackground: '#1E1B4B',
+} as const;
+
+/** `text` on `tint`, and white on `text`, have a contrast of at least 4.5:1. `accent` is never used for text. */
+export const tones = {
+  primary: { accent: colors.primary, text: colors.primary, tint: colors.primaryTint },
+  success: { accent: colors.success, text: colors.successText, tint: colors.successTint },
+  warning: { accent: colors.warning, text: colors.warningText, tint: colors.warningTint },
+  danger: { accent: colors.danger, text: colors.dangerText, tint: colors.dangerTint },
+  neutral: { accent: colors.textMuted, text: colors.textSecondary, tint: colors.surfaceMuted },
+} as const;
+
+export type Tone = keyof typeof tones;
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { control: 8, card: 12, sheet: 16, tile: 16, pill: 999 } as const;
+
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  tabletMinWidth: 768,
+  formMaxWidth: 640,
+  listPaneWidth: 380,
+} as const;
+
+/** Each weight is a separate font family, so styles never set `fontWeight`. */
+export const fonts = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;
+
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },
+  subheading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
+  bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
+} as const;
+
+export const shadows = {
+  card: { boxShadow: '0 1px 4px rgba(17, 24, 39, 0.08)' },
+  floating: { boxShadow: '0 6px 16px rgba(17, 24, 39, 0.24)' },
+  primary: { boxShadow: '0 4px 12px rgba(79, 70, 229, 0.36)' },
+} as const;
+
+export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
