@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useLayout } from '../../hooks/useLayout';
+import { radius, sizes, spacing, tones, type Tone } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const defaultIcons: Record<Tone, IconName> = {
+  primary: 'info-circle',
+  neutral: 'info-circle',
+  success: 'check-circle',
+  warning: 'exclamation-triangle',
+  danger: 'exclamation-circle',
+};
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  /** A bold edge-to-edge strip under a header. The default is a rounded notice inside the content. */
+  fullWidth?: boolean;
+  style?: ViewProps['style'];
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon,
+  action,
+  fullWidth,
+  style,
+}: BannerProps): ReactElement {
+  const { gutter } = useLayout();
+  const { text: color, tint } = tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { backgroundColor: tint },
+        fullWidth ? { paddingHorizontal: gutter } : styles.inset,
+        style,
+      ]}
+    >
+      <Icon name={icon ?? defaultIcons[tone]} size={14} color={color} />
+      <Text bold={fullWidth} color={color} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="label" color={color}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
+  inset: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  message: { flex: 1, paddingVertical: spacing.sm + 2 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

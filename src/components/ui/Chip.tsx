@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, sizes, spacing, tones, type Tone } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** When defined, the chip has the checkbox role. Otherwise it is a button. */
+  selected?: boolean;
+  tone?: Tone;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  tone = 'neutral',
+  icon,
+  trailingIcon,
+  disabled,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const color = selected ? colors.onPrimary : tones[tone].text;
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, { backgroundColor: selected ? colors.primary : tones[tone].tint }]}>
+        {icon && <Icon name={icon} size={12} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs + 2,
+    minHeight: 36,
+    paddingHorizontal: spacing.md + 2,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

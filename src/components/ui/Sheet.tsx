@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../hooks/useLayout';
+import { colors, radius, sizes, spacing } from '../../styles/theme';
+import { confirmDiscard } from './discardGuard';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { OverlayHost } from './OverlayHost';
+import { Text } from './Text';
+
+interface SheetProps {
+  /** Defaults to true, for a sheet that is rendered conditionally. */
+  visible?: boolean;
+  title: string;
+  /** Leaves the heading to the content. `title` still labels the dialog. */
+  hideTitle?: boolean;
+  onClose: () => void;
+  /** Asks before the sheet is dismissed. */
+  isDirty?: boolean;
+  /** Pass false for a FlashList: the sheet then has a fixed height and no padding. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  /** The dialog's width on a tablet. */
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a centred dialog on a tablet. */
+export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  title,
+  hideTitle = false,
+  onClose,
+  isDirty = false,
+  scroll = true,
+  footer,
+  maxWidth = 520,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  const shape = isTablet
+    ? { ...styles.dialog, maxWidth }
+    : { ...styles.bottomSheet, paddingBottom: insets.bottom };
+  return (
+    <ModalLayer
+      label={title}
+      placement={isTablet ? 'center' : 'bottom'}
+      onClose={requestClose}
+      panelStyle={{ ...shape, height: scroll ? undefined : 640 }}
+      overlay={<OverlayHost />}
+    >
+      {!isTablet && <View style={styles.handle} />}
+      {!hideTitle && (
+        <Text role="heading" variant="subheading" style={[styles.title, { marginLeft: gutter }]}>
+          {title}
+        </Text>
+      )}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { padding: gutter },
+            !hideTitle && styles.contentUnderTitle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? <View style={[styles.footer, { paddingHorizontal: gutter }]}>{footer}</View> : null}
+      <IconButton
+        icon="times"
+        label={t('close')}
+        variant="plain"
+        color={colors.textMuted}
+        onPress={requestClose}
+        style={styles.close}
+      />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { paddingTop: spacing.md, borderRadius: radius.sheet },
+  bottomSheet: {
+    maxWidth: sizes.formMaxWidth,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  title: { marginRight: sizes.touchTarget + spacing.sm, marginVertical: spacing.sm + 2 },
+  close: { position: 'absolute', top: spacing.md, right: spacing.xs },
+  content: { gap: spacing.lg },
+  contentUnderTitle: { paddingTop: spacing.sm },
+  fill: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+});

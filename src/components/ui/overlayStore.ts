@@ -1,0 +1,55 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+import type { Tone } from '../../styles/theme';
+
+const TOAST_DURATION_MS = 4000;
+
+export interface ToastOptions {
+  message: string;
+  tone?: Tone;
+}
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface OverlayState {
+  /** Mounted OverlayHosts, in mount order. Only the last one renders. */
+  hostIds: string[];
+  toast: ToastOptions | null;
+  confirmation: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({ hostIds: [], toast: null, confirmation: null }));
+
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(toast: ToastOptions): void {
+  clearTimeout(toastTimer);
+  useOverlayStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  toastTimer = setTimeout(() => useOverlayStore.setState({ toast: null }), TOAST_DURATION_MS);
+}
+
+/** Opens a dialog and resolves to the user's answer. A dialog that is already open resolves to false. */
+export function askConfirmation(options: ConfirmOptions): Promise<boolean> {
+  resolveConfirmation(false);
+  return new Promise((resolve) => useOverlayStore.setState({ confirmation: { ...options, resolve } }));
+}
+
+export function resolveConfirmation(isConfirmed: boolean): void {
+  const { confirmation } = useOverlayStore.getState();
+  useOverlayStore.setState({ confirmation: null });
+  confirmation?.resolve(isConfirmed);
+}
+
+export function dismissOverlays(): void {
+  clearTimeout(toastTimer);
+  useOverlayStore.setState({ toast: null });
+  resolveConfirmation(false);
+}
