@@ -16,6 +16,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
   };
 }

@@ -58,7 +58,7 @@ function OpenSheet({
     <ModalLayer
       label={title}
       placement={isTablet ? 'center' : 'bottom'}
-      onClose={requestClose}
+      onClose={() => void requestClose()}
       panelStyle={{ ...shape, height: scroll ? undefined : 640 }}
       overlay={<OverlayHost />}
     >
@@ -88,7 +88,7 @@ function OpenSheet({
         label={t('close')}
         variant="plain"
         color={colors.textMuted}
-        onPress={requestClose}
+        onPress={() => void requestClose()}
         style={styles.close}
       />
     </ModalLayer>

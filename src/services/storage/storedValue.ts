@@ -11,7 +11,9 @@ export function serializeValue(data: unknown): string {
 export function parseValue<T>(text: string | null, schema: z.ZodType<T>): T | null {
   if (text === null) return null;
   try {
-    return schema.parse(z.object({ version: z.literal(STORAGE_VERSION), data: z.unknown() }).parse(JSON.parse(text)).data);
+    return schema.parse(
+      z.object({ version: z.literal(STORAGE_VERSION), data: z.unknown() }).parse(JSON.parse(text)).data,
+    );
   } catch {
     return null;
   }

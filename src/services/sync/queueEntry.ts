@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-export const topicSchema = z.enum(['school', 'students', 'attendance', 'points', 'messages', 'templates', 'schedule']);
+export const topicSchema = z.enum([
+  'school',
+  'students',
+  'attendance',
+  'points',
+  'messages',
+  'templates',
+  'schedule',
+]);
 
 export type Topic = z.infer<typeof topicSchema>;
 

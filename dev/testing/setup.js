@@ -1,0 +1,38 @@
+/* global afterEach, jest */
+import { cleanup } from '@testing-library/react-native';
+
+import { dismissOverlays } from '../../src/components/ui/overlayStore';
+
+// Replaces native libraries that cannot run on Node. The app's own modules are never mocked.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined), remove: jest.fn() };
+  return {
+    useAudioPlayer: () => player,
+    createAudioPlayer: () => player,
+    setAudioModeAsync: jest.fn(async () => undefined),
+  };
+});
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+
+afterEach(async () => {
+  await cleanup();
+  dismissOverlays();
+});

@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWithProviders } from '../../../dev/testing/render';
+import { Sheet, showToast, Text } from '.';
+
+async function renderSheet(isDirty: boolean) {
+  const onClose = jest.fn();
+  await renderWithProviders(
+    <Sheet title="Add points" isDirty={isDirty} onClose={onClose}>
+      <Text>Form</Text>
+    </Sheet>,
+  );
+  return onClose;
+}
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('a sheet without changes closes at once', async () => {
+  const onClose = await renderSheet(false);
+  await pressButton('Close');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet with changes stays open when the user keeps editing', async () => {
+  const onClose = await renderSheet(true);
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a sheet with changes closes when the user discards them', async () => {
+  const onClose = await renderSheet(true);
+  await pressButton('Close');
+  await pressButton('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a toast is rendered once while a sheet is open', async () => {
+  await renderSheet(false);
+  await act(() => showToast({ message: 'Saved' }));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
