@@ -1,0 +1,88 @@
+"""Assembles the API and its background work."""
+
+from collections.abc import AsyncIterator
+from contextlib import ExitStack, asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from fastapi import FastAPI
+
+import kitayo.models  # noqa: F401
+from kitayo.attendance.router import router as events_router
+from kitayo.auth.router import router as auth_router
+from kitayo.core.clock import Clock, SystemClock
+from kitayo.core.database import create_database_engine, create_session_factory
+from kitayo.core.error_handlers import ErrorResponse, register_error_handlers
+from kitayo.core.health import router as health_router
+from kitayo.core.middleware import register_middleware
+from kitayo.core.notify import NotificationListener
+from kitayo.core.settings import Settings
+from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.schools.router import router as school_router
+from kitayo.students.router import router as students_router
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    school_router,
+    students_router,
+    events_router,
+)
+
+
+def create_smtp_transport(settings: Settings) -> SmtpTransport:
+    return SmtpTransport(
+        host=settings.smtp_host,
+        port=settings.smtp_port,
+        from_address=settings.mail_from_address,
+        security=settings.smtp_security,
+        username=settings.smtp_username,
+        password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+    )
+
+
+def create_app(
+    settings: Settings,
+    *,
+    clock: Clock | None = None,
+    mail_transport: MailTransport | None = None,
+) -> FastAPI:
+    """Create the application. Background work runs only during its lifespan."""
+    clock = clock or SystemClock()
+    mail_transport = mail_transport or create_smtp_transport(settings)
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+
+    @asynccontextmanager
+    async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+        listener = NotificationListener(settings.database_url)
+        scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+        with ExitStack() as stack:
+            stack.callback(engine.dispose)
+
+            # Subscriptions and jobs are registered above this line.
+            stack.enter_context(listener)
+            scheduler.start()
+            stack.callback(scheduler.shutdown)
+            yield
+
+    app = FastAPI(
+        title="Kitayo API",
+        version="1.0.0",
+        lifespan=run_background_work,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+        generate_unique_id_function=lambda route: route.name,
+        # The documentation pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.clock = clock
+    app.state.mail_transport = mail_transport
+    app.state.engine = engine
+    app.state.session_factory = session_factory
+    register_error_handlers(app)
+    register_middleware(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,177 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index(op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False)
+    op.create_table(
+        "operators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("signup", "password_reset", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "schools",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("prefecture", sa.Text(), nullable=True),
+        sa.Column("forecast_area", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("sender_name", sa.Text(), nullable=False),
+        sa.Column("reply_to", sa.Text(), nullable=True),
+        sa.Column(
+            "language", sa.Enum("ja", "en", name="language", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("kiosk_pin_hash", sa.Text(), nullable=False),
+        sa.Column("points_per_arrival", sa.Integer(), nullable=False),
+        sa.Column("notify_arrive", sa.Boolean(), nullable=False),
+        sa.Column("notify_leave", sa.Boolean(), nullable=False),
+        sa.Column("dup_window_min", sa.Integer(), nullable=False),
+        sa.Column("late_alert_minutes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["operators.id"], name=op.f("fk_schools_owner_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
+        sa.UniqueConstraint("owner_user_id", name=op.f("uq_schools_owner_user_id")),
+    )
+    op.create_table(
+        "processed_requests",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_processed_requests_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "id", name=op.f("pk_processed_requests")),
+    )
+    op.create_table(
+        "students",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("student_no", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("reading", sa.Text(), server_default="", nullable=False),
+        sa.Column("grade", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), server_default="", nullable=False),
+        sa.Column("active", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column(
+            "expected_days", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("points_total", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "last_event_type",
+            sa.Enum("arrive", "leave", name="eventtype", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_students_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_students")),
+        sa.UniqueConstraint("school_id", "student_no", name=op.f("uq_students_school_id_student_no")),
+    )
+    op.create_index(
+        op.f("ix_students_school_id_name_key"), "students", ["school_id", "name_key"], unique=False
+    )
+    op.create_table(
+        "attendance_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("arrive", "leave", name="eventtype", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("kiosk", "manual", "import", name="eventsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_attendance_events_school_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_attendance_events_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_events")),
+    )
+    op.create_index(
+        op.f("ix_attendance_events_school_id_at"), "attendance_events", ["school_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attendance_events_student_id_at_id"),
+        "attendance_events",
+        ["student_id", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "guardians",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("relation", sa.Text(), nullable=True),
+        sa.Column("notify", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("bounced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_guardians_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guardians")),
+    )
+    op.create_index(
+        "ix_guardians_lower_email", "guardians", [sa.literal_column("lower(email)")], unique=False
+    )
+    op.create_index(op.f("ix_guardians_student_id"), "guardians", ["student_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_guardians_student_id"), table_name="guardians")
+    op.drop_index("ix_guardians_lower_email", table_name="guardians")
+    op.drop_table("guardians")
+    op.drop_index(op.f("ix_attendance_events_student_id_at_id"), table_name="attendance_events")
+    op.drop_index(op.f("ix_attendance_events_school_id_at"), table_name="attendance_events")
+    op.drop_table("attendance_events")
+    op.drop_index(op.f("ix_students_school_id_name_key"), table_name="students")
+    op.drop_table("students")
+    op.drop_table("processed_requests")
+    op.drop_table("schools")
+    op.drop_table("verification_codes")
+    op.drop_table("operators")
+    op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
+    op.drop_table("attempt_counters")

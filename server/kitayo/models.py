@@ -1,0 +1,12 @@
+"""Imports every module that declares tables, so that `metadata` is complete."""
+
+# ruff: noqa: F401
+import kitayo.attendance.models
+import kitayo.auth.models
+import kitayo.core.idempotency
+import kitayo.core.rate_limit
+import kitayo.schools.models
+import kitayo.students.models
+from kitayo.core.database import Base
+
+metadata = Base.metadata

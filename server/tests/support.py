@@ -1,0 +1,79 @@
+"""Helpers shared by the tests."""
+
+import time
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+PASSWORD = "correct-horse-battery"
+PIN = "1234"
+WAIT_TIMEOUT_SECONDS = 60
+
+
+def parse_jst(text):
+    """Parse "2027-01-11 16:00" as Japan Standard Time."""
+    return datetime.fromisoformat(f"{text}+09:00").astimezone(UTC)
+
+
+# A Monday that is not a public holiday.
+START_TIME = parse_jst("2027-01-18 16:00")
+
+
+class FakeClock:
+    def __init__(self):
+        self._time = START_TIME
+
+    def now(self):
+        return self._time
+
+    def set_time(self, value):
+        self._time = value
+
+    def advance(self, **duration):
+        self._time += timedelta(**duration)
+
+
+def wait_until(predicate):
+    """Poll `predicate` until it returns a truthy value, and return that value."""
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not (result := predicate()):
+        assert time.monotonic() < deadline, f"predicate was false for {WAIT_TIMEOUT_SECONDS} seconds"
+        time.sleep(0.02)
+    return result
+
+
+def read_json(response, expected_status=200):
+    assert response.status_code == expected_status, response.text
+    return response.json()
+
+
+def get_error(response):
+    """Return (status, code, field) of an error response."""
+    body = response.json()
+    return response.status_code, body.get("code"), body.get("field")
+
+
+def create_student(client, name="山田 太郎", *, emails=(), **fields):
+    """Create a student through the API, with one guardian for each of `emails`."""
+    guardians = [{"name": "保護者", "email": email} for email in emails]
+    body = {"id": str(uuid4()), "name": name, "guardians": guardians, **fields}
+    return read_json(client.post("/students", json=body), 201)
+
+
+def get_student(client, student):
+    return read_json(client.get(f"/students/{student['id']}"))
+
+
+def post_event(client, student, event_type="arrive", at=START_TIME, **fields):
+    body = {
+        "id": str(uuid4()),
+        "studentId": student["id"],
+        "type": event_type,
+        "at": at.isoformat(),
+        **fields,
+    }
+    return client.post("/events", json=body)
+
+
+def record_event(client, student, event_type="arrive", at=START_TIME, **fields):
+    """Post an event that must be accepted, and return it."""
+    return read_json(post_event(client, student, event_type, at, **fields), 201)["event"]
