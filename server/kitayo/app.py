@@ -18,6 +18,7 @@ from kitayo.core.middleware import register_middleware
 from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.points.router import router as points_router
 from kitayo.schools.router import router as school_router
 from kitayo.students.router import router as students_router
 
@@ -26,6 +27,7 @@ ROUTERS = (
     auth_router,
     school_router,
     students_router,
+    points_router,
     events_router,
 )
 

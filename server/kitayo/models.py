@@ -5,6 +5,7 @@ import kitayo.attendance.models
 import kitayo.auth.models
 import kitayo.core.idempotency
 import kitayo.core.rate_limit
+import kitayo.points.models
 import kitayo.schools.models
 import kitayo.students.models
 from kitayo.core.database import Base

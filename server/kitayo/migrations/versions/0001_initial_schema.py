@@ -158,9 +158,52 @@ def upgrade() -> None:
         "ix_guardians_lower_email", "guardians", [sa.literal_column("lower(email)")], unique=False
     )
     op.create_index(op.f("ix_guardians_student_id"), "guardians", ["student_id"], unique=False)
+    op.create_table(
+        "point_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("auto", "manual", "import", name="pointkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0 AND abs(amount) <= 1000", name=op.f("ck_point_entries_amount_range")),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["attendance_events.id"],
+            name=op.f("fk_point_entries_event_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_point_entries_school_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_point_entries_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_point_entries")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_point_entries_event_id")),
+    )
+    op.create_index(op.f("ix_point_entries_school_id_at"), "point_entries", ["school_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_point_entries_student_id_at_id"),
+        "point_entries",
+        ["student_id", "at", "id"],
+        unique=False,
+        postgresql_include=["amount"],
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_point_entries_student_id_at_id"), table_name="point_entries", postgresql_include=["amount"]
+    )
+    op.drop_index(op.f("ix_point_entries_school_id_at"), table_name="point_entries")
+    op.drop_table("point_entries")
     op.drop_index(op.f("ix_guardians_student_id"), table_name="guardians")
     op.drop_index("ix_guardians_lower_email", table_name="guardians")
     op.drop_table("guardians")
