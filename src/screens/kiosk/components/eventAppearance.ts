@@ -1,0 +1,8 @@
+import type { IconName } from '../../../components/ui';
+import type { EventType } from '../../../services/api/schema';
+import type { Tone } from '../../../styles/theme';
+
+export const EVENT_APPEARANCE: Record<EventType, { tone: Tone; icon: IconName }> = {
+  arrive: { tone: 'success', icon: 'sign-in-alt' },
+  leave: { tone: 'primary', icon: 'sign-out-alt' },
+};

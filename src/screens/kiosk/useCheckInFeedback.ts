@@ -1,0 +1,21 @@
+import { useAudioPlayer } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import arriveSound from '../../../assets/sounds/arrive.wav';
+import leaveSound from '../../../assets/sounds/leave.wav';
+import type { EventType } from '../../services/api/schema';
+
+/** Returns the function that plays the sound and haptic of a recorded arrival or departure. */
+export function useCheckInFeedback(): (type: EventType) => void {
+  const players = { arrive: useAudioPlayer(arriveSound), leave: useAudioPlayer(leaveSound) };
+
+  return (type) => {
+    const player = players[type];
+    const haptic =
+      type === 'arrive'
+        ? notificationAsync(NotificationFeedbackType.Success)
+        : impactAsync(ImpactFeedbackStyle.Medium);
+    // A finished player stays at the end of its file. A missing speaker or vibrator must not fail the check-in.
+    void Promise.allSettled([haptic, player.seekTo(0).then(() => player.play())]);
+  };
+}
