@@ -17,6 +17,8 @@ from kitayo.core.settings import Settings
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 15
 CODE_REQUEST_LIMIT = RateLimit("code request", max_attempts=5, window=timedelta(hours=1))
+# Per client IP address, since a sign-up code can be requested for any email address.
+SIGNUP_LIMIT = RateLimit("sign-up", max_attempts=30, window=timedelta(hours=1))
 CODE_ENTRY_LIMIT = RateLimit("code entry", max_attempts=5, window=timedelta(hours=1))
 
 

@@ -1,6 +1,7 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, BackgroundTasks, Depends, Request
 
 from kitayo.auth import codes, service
+from kitayo.auth.code_mail import send_code_mail
 from kitayo.auth.dependencies import CurrentOperator
 from kitayo.auth.models import CodePurpose
 from kitayo.auth.schemas import (
@@ -14,7 +15,7 @@ from kitayo.auth.schemas import (
     TokenResponse,
 )
 from kitayo.auth.tokens import create_access_token
-from kitayo.core.dependencies import AppSettings, CurrentTime, DatabaseSession
+from kitayo.core.dependencies import AppMailTransport, AppSettings, CurrentTime, DatabaseSession
 from kitayo.core.errors import ErrorCode, ForbiddenError, InvalidInputError
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -23,6 +24,10 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def require_signup_enabled(settings: AppSettings) -> None:
     if not settings.signup_enabled:
         raise ForbiddenError(ErrorCode.SIGNUP_DISABLED, "SIGNUP_ENABLED is false.")
+
+
+def limit_signups(request: Request, session: DatabaseSession, now: CurrentTime) -> None:
+    codes.SIGNUP_LIMIT.record_attempt(session, request.client.host if request.client else "", now)
 
 
 @router.get("/options")
@@ -75,10 +80,18 @@ def change_password(
 
 @router.post("/reset-password/code", status_code=204)
 def request_password_reset_code(
-    body: CodeRequest, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+    body: CodeRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    transport: AppMailTransport,
+    tasks: BackgroundTasks,
+    now: CurrentTime,
 ) -> None:
     """Mail a code if the account exists. The response is the same if it does not."""
-    codes.issue_code(session, settings, body.email, CodePurpose.PASSWORD_RESET, now)
+    purpose = CodePurpose.PASSWORD_RESET
+    code = codes.issue_code(session, settings, body.email, purpose, now)
+    if service.find_operator(session, body.email):
+        tasks.add_task(send_code_mail, transport, body.email, body.language, purpose, code, now)
 
 
 @router.post("/reset-password")
@@ -94,12 +107,20 @@ def reset_password(
     return TokenResponse(access_token=create_access_token(settings, operator, now))
 
 
-@router.post("/signup/code", status_code=204, dependencies=[Depends(require_signup_enabled)])
+@router.post(
+    "/signup/code", status_code=204, dependencies=[Depends(require_signup_enabled), Depends(limit_signups)]
+)
 def request_signup_code(
-    body: CodeRequest, session: DatabaseSession, settings: AppSettings, now: CurrentTime
+    body: CodeRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    transport: AppMailTransport,
+    tasks: BackgroundTasks,
+    now: CurrentTime,
 ) -> None:
     """Mail a code that confirms the address of a new account."""
-    codes.issue_code(session, settings, body.email, CodePurpose.SIGNUP, now)
+    code = codes.issue_code(session, settings, body.email, CodePurpose.SIGNUP, now)
+    tasks.add_task(send_code_mail, transport, body.email, body.language, CodePurpose.SIGNUP, code, now)
 
 
 @router.post("/signup", status_code=201, dependencies=[Depends(require_signup_enabled)])

@@ -48,12 +48,6 @@ def normalize_address(text: str) -> str:
     return address
 
 
-def quote_address(address: str) -> str:
-    """Return the form of a stored address for headers and the SMTP envelope."""
-    local_part, _, domain = address.rpartition("@")
-    return address if DOT_ATOM_PATTERN.fullmatch(local_part) else f'"{local_part}"@{domain}'
-
-
 EmailAddress = Annotated[
     str, StringConstraints(max_length=MAX_ADDRESS_LENGTH), AfterValidator(normalize_address)
 ]

@@ -4,10 +4,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from kitayo.auth.models import Operator
-from kitayo.core.errors import ConflictError, ErrorCode, NotFoundError
+from kitayo.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from kitayo.core.notify import publish_change
 from kitayo.schools.models import School
 from kitayo.schools.pin import hash_pin
+from kitayo.schools.prefectures import find_prefecture
 from kitayo.schools.schemas import SchoolCreate, SchoolUpdate
 
 
@@ -31,6 +32,8 @@ def create_school(session: Session, operator: Operator, fields: SchoolCreate, no
         kiosk_pin_hash=hash_pin(fields.kiosk_pin),
         created_at=now,
     )
+    _resolve_prefecture(school)
+    _check_forecast_area(school)
     session.add(school)
     session.flush()
     return school
@@ -38,10 +41,13 @@ def create_school(session: Session, operator: Operator, fields: SchoolCreate, no
 
 def update_school(session: Session, school: School, update: SchoolUpdate) -> None:
     changes = update.model_dump(exclude_unset=True)
-    if changes.get("prefecture", school.prefecture) != school.prefecture:
-        changes.setdefault("forecast_area", None)
+    previous_prefecture = school.prefecture
     for name, value in changes.items():
         setattr(school, name, value)
+    _resolve_prefecture(school)
+    if school.prefecture != previous_prefecture and "forecast_area" not in changes:
+        school.forecast_area = None
+    _check_forecast_area(school)
     publish_change(session, school.id, "school")
     if "time_zone" in changes:
         # Presence expiry and day boundaries depend on the zone.
@@ -49,3 +55,26 @@ def update_school(session: Session, school: School, update: SchoolUpdate) -> Non
         publish_change(session, school.id, "schedule")
     if changes.keys() & {"time_zone", "late_alert_minutes"}:
         publish_change(session, school.id, "attendance")
+
+
+def _resolve_prefecture(school: School) -> None:
+    """Replace school.prefecture with its Japanese name, and set the coordinates from it."""
+    if school.prefecture is None:
+        school.lat = school.lon = None
+        return
+    prefecture = find_prefecture(school.prefecture)
+    if prefecture is None:
+        raise InvalidInputError(
+            ErrorCode.UNKNOWN_PREFECTURE, "prefecture is not a prefecture of Japan.", field="prefecture"
+        )
+    school.prefecture, school.lat, school.lon = prefecture.name, prefecture.lat, prefecture.lon
+
+
+def _check_forecast_area(school: School) -> None:
+    if school.forecast_area is None:
+        return
+    prefecture = find_prefecture(school.prefecture or "")
+    if prefecture is None or prefecture.find_area(school.forecast_area) is None:
+        raise InvalidInputError(
+            ErrorCode.UNKNOWN_FORECAST_AREA, "forecastArea is not in the prefecture.", field="forecastArea"
+        )
