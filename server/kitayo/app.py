@@ -19,6 +19,7 @@ from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
 from kitayo.points.router import router as points_router
+from kitayo.schedule.router import router as schedule_router
 from kitayo.schools.router import router as school_router
 from kitayo.students.router import router as students_router
 
@@ -28,6 +29,7 @@ ROUTERS = (
     school_router,
     students_router,
     points_router,
+    schedule_router,
     events_router,
 )
 

@@ -6,6 +6,7 @@ import kitayo.auth.models
 import kitayo.core.idempotency
 import kitayo.core.rate_limit
 import kitayo.points.models
+import kitayo.schedule.models
 import kitayo.schools.models
 import kitayo.students.models
 from kitayo.core.database import Base

@@ -46,6 +46,7 @@ class ErrorCode(StrEnum):
     # Mail
 
     # Schedule
+    END_BEFORE_START = "end_before_start"
 
     # Attendance
     DUPLICATE_EVENT = "duplicate_event"

@@ -46,6 +46,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     // Mail
 
     // Schedule
+    end_before_start: '終了は開始と同じか、それより後にしてください',
 
     // Attendance
     duplicate_event: 'すでに記録されています',
@@ -100,6 +101,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     // Mail
 
     // Schedule
+    end_before_start: 'End must be at or after start',
 
     // Attendance
     duplicate_event: 'Already recorded',

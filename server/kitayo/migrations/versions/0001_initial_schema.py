@@ -78,6 +78,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("school_id", "id", name=op.f("pk_processed_requests")),
     )
     op.create_table(
+        "schedule_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(), nullable=False),
+        sa.Column("end", sa.DateTime(), nullable=False),
+        sa.Column("all_day", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("category", sa.Text(), server_default="", nullable=False),
+        sa.Column("notes", sa.Text(), server_default="", nullable=False),
+        sa.Column("closed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series_index", sa.Integer(), server_default="0", nullable=False),
+        sa.CheckConstraint('"end" >= start', name=op.f("ck_schedule_items_end_not_before_start")),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_schedule_items_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_items")),
+    )
+    op.create_index(
+        op.f("ix_schedule_items_school_id_end"), "schedule_items", ["school_id", "end"], unique=False
+    )
+    op.create_index(op.f("ix_schedule_items_series_id"), "schedule_items", ["series_id"], unique=False)
+    op.create_table(
         "students",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -212,6 +235,9 @@ def downgrade() -> None:
     op.drop_table("attendance_events")
     op.drop_index(op.f("ix_students_school_id_name_key"), table_name="students")
     op.drop_table("students")
+    op.drop_index(op.f("ix_schedule_items_series_id"), table_name="schedule_items")
+    op.drop_index(op.f("ix_schedule_items_school_id_end"), table_name="schedule_items")
+    op.drop_table("schedule_items")
     op.drop_table("processed_requests")
     op.drop_table("schools")
     op.drop_table("verification_codes")
