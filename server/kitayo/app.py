@@ -1,5 +1,6 @@
 """Assembles the API and its background work."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import ExitStack, asynccontextmanager
 from datetime import UTC
@@ -13,15 +14,20 @@ from kitayo.auth.router import router as auth_router
 from kitayo.core.clock import Clock, SystemClock
 from kitayo.core.database import create_database_engine, create_session_factory
 from kitayo.core.error_handlers import ErrorResponse, register_error_handlers
+from kitayo.core.feeds import FeedClient, FeedRefresher, HttpFeedClient, refresh_periodically
 from kitayo.core.health import router as health_router
 from kitayo.core.middleware import register_middleware
 from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.news.router import router as news_router
+from kitayo.news.service import NewsService
 from kitayo.points.router import router as points_router
 from kitayo.schedule.router import router as schedule_router
 from kitayo.schools.router import router as school_router
 from kitayo.students.router import router as students_router
+from kitayo.weather.router import router as weather_router
+from kitayo.weather.service import WeatherService
 
 ROUTERS = (
     health_router,
@@ -31,6 +37,8 @@ ROUTERS = (
     points_router,
     schedule_router,
     events_router,
+    weather_router,
+    news_router,
 )
 
 
@@ -50,12 +58,16 @@ def create_app(
     *,
     clock: Clock | None = None,
     mail_transport: MailTransport | None = None,
+    feed_client: FeedClient | None = None,
 ) -> FastAPI:
     """Create the application. Background work runs only during its lifespan."""
     clock = clock or SystemClock()
     mail_transport = mail_transport or create_smtp_transport(settings)
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
+    feed_refresher = FeedRefresher(feed_client or HttpFeedClient(), clock)
+    weather_service = WeatherService(settings.weather_feed_url, feed_refresher, session_factory, clock)
+    news_service = NewsService(settings.news_feed_url, feed_refresher, session_factory, clock)
 
     @asynccontextmanager
     async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
@@ -63,6 +75,11 @@ def create_app(
         scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
         with ExitStack() as stack:
             stack.callback(engine.dispose)
+
+            feed_refresh = refresh_periodically(
+                weather_service.refresh_school_forecasts, news_service.get_news
+            )
+            stack.callback(asyncio.create_task(feed_refresh).cancel)
 
             # Subscriptions and jobs are registered above this line.
             stack.enter_context(listener)
@@ -85,6 +102,8 @@ def create_app(
     app.state.mail_transport = mail_transport
     app.state.engine = engine
     app.state.session_factory = session_factory
+    app.state.weather_service = weather_service
+    app.state.news_service = news_service
     register_error_handlers(app)
     register_middleware(app)
     for router in ROUTERS:

@@ -5,10 +5,12 @@ import kitayo.attendance.models
 import kitayo.auth.models
 import kitayo.core.idempotency
 import kitayo.core.rate_limit
+import kitayo.news.models
 import kitayo.points.models
 import kitayo.schedule.models
 import kitayo.schools.models
 import kitayo.students.models
+import kitayo.weather.models
 from kitayo.core.database import Base
 
 metadata = Base.metadata

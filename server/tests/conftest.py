@@ -14,6 +14,7 @@ from kitayo.auth.tokens import create_access_token
 from kitayo.core.database import create_database_engine, create_session_factory
 from kitayo.models import metadata
 from kitayo.schools.models import School
+from tests.feed_server import run_feed_server
 from tests.support import PASSWORD, PIN, FakeClock, read_json
 
 hypothesis_settings.register_profile("deterministic", derandomize=True, deadline=None, database=None)
@@ -51,6 +52,12 @@ def session(session_factory):
 @pytest.fixture
 def clock():
     return FakeClock()
+
+
+@pytest.fixture
+def feed_server():
+    with run_feed_server() as server:
+        yield server
 
 
 @pytest.fixture

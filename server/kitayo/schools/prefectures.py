@@ -8,6 +8,8 @@ from importlib.resources import files
 
 from pydantic import BaseModel, TypeAdapter
 
+from kitayo.core.errors import ErrorCode, InvalidInputError
+
 
 class LocalizedName(BaseModel, frozen=True):
     ja: str
@@ -34,6 +36,10 @@ class Prefecture(BaseModel, frozen=True):
     lat: float
     lon: float
     areas: tuple[ForecastArea, ...]
+
+    @property
+    def localized_name(self) -> LocalizedName:
+        return LocalizedName(ja=self.name, en=self.english_name)
 
     @property
     def default_area(self) -> ForecastArea:
@@ -64,3 +70,26 @@ _PREFECTURES_BY_KEY = {
 def find_prefecture(text: str) -> Prefecture | None:
     """Look up a Japanese name (東京都 or 東京), a JIS X 0401 code (13) or an English name (Tokyo)."""
     return _PREFECTURES_BY_KEY.get(unicodedata.normalize("NFKC", text).strip().casefold())
+
+
+def get_prefecture(text: str) -> Prefecture:
+    prefecture = find_prefecture(text)
+    if prefecture is None:
+        message = "prefecture must be a Japanese name, an English name or a JIS X 0401 code."
+        raise InvalidInputError(ErrorCode.UNKNOWN_PREFECTURE, message, field="prefecture")
+    return prefecture
+
+
+def get_forecast_area(prefecture: Prefecture, code: str | None) -> ForecastArea:
+    """Return the area of `code`, or the capital's area if there is no code."""
+    area = prefecture.find_area(code) if code else prefecture.default_area
+    if area is None:
+        message = f"forecastArea is not an area of {prefecture.english_name}."
+        raise InvalidInputError(ErrorCode.UNKNOWN_FORECAST_AREA, message, field="forecastArea")
+    return area
+
+
+def get_office_areas(office_code: str) -> list[ForecastArea]:
+    return [
+        area for prefecture in PREFECTURES for area in prefecture.areas if area.office_code == office_code
+    ]

@@ -18,6 +18,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False)
     op.create_table(
+        "forecast_days",
+        sa.Column("area_code", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("high", sa.Integer(), nullable=True),
+        sa.Column("low", sa.Integer(), nullable=True),
+        sa.Column("rain_pct", sa.Integer(), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("area_code", "date", name=op.f("pk_forecast_days")),
+    )
+    op.create_table(
+        "news_feeds",
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("url", name=op.f("pk_news_feeds")),
+    )
+    op.create_table(
         "operators",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -242,5 +261,7 @@ def downgrade() -> None:
     op.drop_table("schools")
     op.drop_table("verification_codes")
     op.drop_table("operators")
+    op.drop_table("news_feeds")
+    op.drop_table("forecast_days")
     op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
     op.drop_table("attempt_counters")
