@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -18,8 +18,8 @@ function collectMessages(language: Language): ResourceLanguage {
 }
 
 /** Returns the first supported language in the device's preference list. */
-export function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+export function getDeviceLanguage(deviceLocales: Pick<Locale, 'languageCode'>[]): Language {
+  const languageCodes = deviceLocales.map((locale) => locale.languageCode);
   return languageCodes.find((code) => code === 'ja' || code === 'en') ?? 'en';
 }
 
@@ -27,7 +27,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { ja: collectMessages('ja'), en: collectMessages('en') },
-  lng: getDeviceLanguage(),
+  lng: getDeviceLanguage(getLocales()),
   fallbackLng: false,
   defaultNS: 'common',
   initAsync: false,

@@ -3,7 +3,6 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
-  Kiosk: undefined;
   Mail:
     | {
         compose?: { kind: 'broadcast' | 'praise'; studentIds: string[] };

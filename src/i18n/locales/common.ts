@@ -39,7 +39,7 @@ export const common = defineLocale({
       tooLong: '{{max}}文字以内で入力してください',
     },
     tabs: { Kiosk: '受付', Mail: 'メール', Schedule: '予定', Students: '生徒', More: 'その他' },
-    tabWithBadge: '{{label}}、要確認 {{count}}件',
+    tabBadge: '要確認 {{count}}件',
     crash: {
       title: '問題が発生しました',
       message: '記録済みの入退室はこの端末に保存されています。',
@@ -83,7 +83,7 @@ export const common = defineLocale({
       tooLong: 'Use at most {{max}} characters',
     },
     tabs: { Kiosk: 'Kiosk', Mail: 'Mail', Schedule: 'Schedule', Students: 'Students', More: 'More' },
-    tabWithBadge: '{{label}}, {{count}} to check',
+    tabBadge: '{{count}} to check',
     crash: {
       title: 'Something went wrong',
       message: 'Check-ins that were recorded are safe on this device.',

@@ -1,5 +1,8 @@
 // Each export is one namespace, named as in useTranslation('<namespace>').
+export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { kiosk } from './kiosk';
+export { more } from './more';
+export { settings } from './settings';
 export { sync } from './sync';

@@ -1,0 +1,28 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { dismissOverlays } from '../components/ui';
+import { SchoolLoadingScreen } from '../screens/auth/SchoolLoadingScreen';
+import { SchoolSetupScreen } from '../screens/auth/SchoolSetupScreen';
+import { KioskScreen } from '../screens/kiosk/KioskScreen';
+import { useAuthStore } from '../store/authStore';
+import { useLockStore } from '../store/lockStore';
+import { useSchoolStore } from '../store/schoolStore';
+import { AuthNavigator } from './AuthNavigator';
+import { StaffNavigator } from './StaffNavigator';
+
+/** Mounts exactly one area. While the app is locked no navigator exists, so no back action can reach a staff screen. */
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useAuthStore((state) => state.token !== null);
+  const schoolStatus = useSchoolStore((state) => state.status);
+  const lockMode = useLockStore((state) => state.mode);
+
+  // A staff toast or dialog must not stay visible over the kiosk or the sign-in screen.
+  const isStaffVisible = isSignedIn && lockMode === 'unlocked';
+  useEffect(() => (isStaffVisible ? dismissOverlays : undefined), [isStaffVisible]);
+
+  if (!isSignedIn) return <AuthNavigator />;
+  if (schoolStatus === 'missing') return <SchoolSetupScreen />;
+  if (schoolStatus !== 'ready') return <SchoolLoadingScreen />;
+  if (lockMode !== 'unlocked') return <KioskScreen />;
+  return <StaffNavigator />;
+}

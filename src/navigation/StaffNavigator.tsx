@@ -1,0 +1,29 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { SyncBanner } from '../components/common/SyncBanner';
+import { ScreenBannerContext } from '../components/ui';
+import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
+import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { navigationTheme, screenOptions } from './options';
+import { TabNavigator } from './TabNavigator';
+import type { StaffStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<StaffStackParamList>();
+
+export function StaffNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <ScreenBannerContext value={<SyncBanner />}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="UnsentEntries" component={UnsentEntriesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SchoolProfile" component={SchoolProfileScreen} />
+        </Stack.Navigator>
+      </ScreenBannerContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { screenOptions } from './options';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** The first screen opens after an unlock. TabBar defines the order of the buttons. */
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Field, FormTextField, Section, SegmentedControl, Select } from '../../../components/ui';
+import { getLanguage } from '../../../i18n';
+import { useAuthStore } from '../../../store/authStore';
+import { spacing } from '../../../styles/theme';
+import type { SchoolProfileValues } from '../schoolForm';
+import { getTimeZoneOptions } from '../timeZones';
+
+/** The fields that School Setup and the school profile share. `children` follow the school's name. */
+export function SchoolProfileFields({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation('settings');
+  const accountEmail = useAuthStore((state) => state.account?.email);
+  const { control } = useFormContext<SchoolProfileValues>();
+  const language = useController({ control, name: 'language' }).field;
+  const timeZone = useController({ control, name: 'timeZone' });
+
+  return (
+    <>
+      <Card style={styles.fields}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('profile.name')}
+          placeholder={t('profile.namePlaceholder')}
+        />
+        {children}
+      </Card>
+      <Section title={t('profile.location')}>
+        <Card style={styles.fields}>
+          <FormTextField
+            control={control}
+            name="address"
+            label={t('profile.address')}
+            autoComplete="street-address"
+          />
+          <Select
+            label={t('profile.timeZone')}
+            hint={t('profile.timeZoneHint')}
+            error={timeZone.fieldState.error?.message}
+            options={getTimeZoneOptions(timeZone.field.value, getLanguage())}
+            value={timeZone.field.value}
+            onChange={timeZone.field.onChange}
+          />
+        </Card>
+      </Section>
+      <Section title={t('sections.mail')}>
+        <Card style={styles.fields}>
+          <FormTextField
+            control={control}
+            name="senderName"
+            label={t('profile.senderName')}
+            hint={t('profile.senderNameHint')}
+          />
+          <FormTextField
+            control={control}
+            name="replyTo"
+            kind="email"
+            label={t('profile.replyTo')}
+            hint={t('profile.replyToHint')}
+            placeholder={accountEmail}
+          />
+          <Field label={t('profile.language')} hint={t('profile.languageHint')}>
+            <SegmentedControl
+              accessibilityLabel={t('profile.language')}
+              options={(['ja', 'en'] as const).map((value) => ({ value, label: t(`languages.${value}`) }))}
+              value={language.value}
+              onChange={language.onChange}
+            />
+          </Field>
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});
