@@ -24,6 +24,7 @@ export type StaffStackParamList = {
   Import: { dataset: 'students' | 'contacts' | 'schedule' | 'points' | 'attendance' };
 
   WeatherNews: undefined;
+  Article: { url: string; title: string };
   Inquiry: undefined;
 
   UnsentEntries: undefined;

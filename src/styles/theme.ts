@@ -35,6 +35,35 @@ export const colors = {
   signageBackground: '#1E1B4B',
 } as const;
 
+/** Colours on `colors.signageBackground`. */
+export const signageColors = {
+  panel: '#302D59',
+  skeleton: '#45426F',
+  text: '#FFFFFF',
+  heading: '#C7D2FE',
+  caption: '#A5B4FC',
+} as const;
+
+/** `high`, `low` and `rain` are also text colours, with a contrast of at least 4.5:1. */
+export const weatherColors = {
+  onLight: {
+    sun: '#F59E0B',
+    cloud: '#9CA3AF',
+    rain: '#2563EB',
+    snow: '#0EA5E9',
+    high: '#B91C1C',
+    low: '#1D4ED8',
+  },
+  onDark: {
+    sun: '#FCD34D',
+    cloud: '#D1D5DB',
+    rain: '#93C5FD',
+    snow: '#E0F2FE',
+    high: '#FDA4AF',
+    low: '#93C5FD',
+  },
+} as const;
+
 /** `text` on `tint`, and white on `text`, have a contrast of at least 4.5:1. `accent` is never used for text. */
 export const tones = {
   primary: { accent: colors.primary, text: colors.primary, tint: colors.primaryTint },

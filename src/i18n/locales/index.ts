@@ -6,3 +6,6 @@ export { kiosk } from './kiosk';
 export { more } from './more';
 export { settings } from './settings';
 export { sync } from './sync';
+export { feeds } from './feeds';
+export { inquiry } from './inquiry';
+export { signage } from './signage';

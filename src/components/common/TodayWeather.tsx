@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getLanguage } from '../../i18n';
+import type { ForecastDay } from '../../services/api/schema';
+import { signageColors, spacing, weatherColors } from '../../styles/theme';
+import { describeWeather, formatRainPct, formatTemperature } from '../../utils/weather';
+import { Icon } from '../ui';
+import { ScaledText, useDisplayScale } from './ScaledText';
+
+const palette = weatherColors.onDark;
+
+/** One day's icon, description, temperatures and chance of rain, for a dark background. */
+export function TodayWeather({ day }: { day: ForecastDay }): ReactElement {
+  const { t } = useTranslation('feeds');
+  const scale = useDisplayScale();
+  const weather = describeWeather(day.code, getLanguage());
+  return (
+    <View style={styles.container}>
+      <View style={[styles.row, styles.summary, { gap: spacing.xxl * scale }]}>
+        <Icon name={weather.icon} size={96 * scale} color={palette[weather.colorKey]} />
+        <View style={styles.details}>
+          <ScaledText size={24} bold numberOfLines={2}>
+            {weather.text}
+          </ScaledText>
+          <View style={[styles.temperatures, { columnGap: spacing.xl * scale }]}>
+            <Temperature label={t('weather.high')} degrees={day.high} color={palette.high} />
+            <Temperature label={t('weather.low')} degrees={day.low} color={palette.low} />
+          </View>
+        </View>
+      </View>
+      <View style={styles.row}>
+        <Icon name="umbrella" size={20 * scale} color={palette.rain} />
+        <ScaledText size={20}>{t('weather.rain')}</ScaledText>
+        <ScaledText size={20} bold>
+          {formatRainPct(day.rainPct)}
+        </ScaledText>
+      </View>
+    </View>
+  );
+}
+
+interface TemperatureProps {
+  label: string;
+  degrees: number | null;
+  color: string;
+}
+
+function Temperature({ label, degrees, color }: TemperatureProps): ReactElement {
+  return (
+    <View style={styles.temperature}>
+      <ScaledText size={15} color={signageColors.heading}>
+        {label}
+      </ScaledText>
+      <ScaledText size={54} lineHeightRatio={1.2} bold color={color}>
+        {formatTemperature(degrees)}
+      </ScaledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flexGrow: 1 },
+  details: { flex: 1 },
+  temperatures: { flexDirection: 'row', flexWrap: 'wrap' },
+  temperature: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});
