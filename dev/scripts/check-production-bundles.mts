@@ -10,10 +10,16 @@ const platformArguments = platforms.flatMap((platform) => ['--platform', platfor
 // The Hermes compiler has no Linux build for Arm.
 const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
+const buildSettings = { API_URL: 'https://kitayo.example', SUPPORT_ADDRESS: 'support@kitayo.example' };
+
 execFileSync(
   process.execPath,
   [expoCliPath, 'export', '--source-maps', ...platformArguments, ...bytecodeArguments],
-  { cwd: rootDirectory, env: offlineExpoEnvironment, stdio: ['ignore', 'ignore', 'inherit'] },
+  {
+    cwd: rootDirectory,
+    env: { ...offlineExpoEnvironment, ...buildSettings },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  },
 );
 
 for (const platform of platforms) {
