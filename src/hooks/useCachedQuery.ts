@@ -45,7 +45,8 @@ export function useCachedQuery<T>({
   return {
     data,
     isLoading: enabled && data === null && !(fetched.isFetched && stored.isFetched),
-    hasFailed: fetched.isError,
+    // A query without data leaves the error status while it is fetched again.
+    hasFailed: fetched.isError || (fetched.isPending && fetched.errorUpdateCount > 0),
     refetch: fetched.refetch,
   };
 }

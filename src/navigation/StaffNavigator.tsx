@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 
 import { SyncBanner } from '../components/common/SyncBanner';
 import { ScreenBannerContext } from '../components/ui';
+import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ArticleScreen } from '../screens/weatherNews/ArticleScreen';
+import { WeatherNewsScreen } from '../screens/weatherNews/WeatherNewsScreen';
 import { navigationTheme, screenOptions } from './options';
 import { TabNavigator } from './TabNavigator';
 import type { StaffStackParamList } from './types';
@@ -19,6 +22,9 @@ export function StaffNavigator(): ReactElement {
       <ScreenBannerContext value={<SyncBanner />}>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />
+          <Stack.Screen name="Article" component={ArticleScreen} />
+          <Stack.Screen name="Inquiry" component={InquiryScreen} />
           <Stack.Screen name="UnsentEntries" component={UnsentEntriesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SchoolProfile" component={SchoolProfileScreen} />
