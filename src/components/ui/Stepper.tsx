@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 import { SettingRow } from './SettingRow';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface StepperProps {
   label: string;
@@ -19,6 +21,7 @@ interface StepperProps {
   formatValue?: (value: number) => string;
 }
 
+/** The buttons move to the adjacent multiple of `step`. Pressing the value lets the user type one. */
 export function Stepper({
   label,
   hint,
@@ -31,8 +34,26 @@ export function Stepper({
   formatValue = String,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const typedValue = /^-?\d+$/.test(typedText ?? '') ? Number(typedText) : null;
+  const rangeError =
+    typedText && (typedValue === null || typedValue < min || typedValue > max)
+      ? t('validation.range', { min, max })
+      : undefined;
+
+  function stepTo(multiple: number): void {
+    setTypedText(null);
+    onChange(Math.min(max, Math.max(min, multiple * step)));
+  }
+
+  function commitTypedValue(): void {
+    if (rangeError) return;
+    setTypedText(null);
+    if (typedValue !== null && typedValue !== value) onChange(typedValue);
+  }
+
   return (
-    <SettingRow label={label} hint={hint} error={error}>
+    <SettingRow label={label} hint={hint} error={rangeError ?? error}>
       <View style={styles.controls}>
         <IconButton
           icon="minus"
@@ -40,18 +61,40 @@ export function Stepper({
           color={colors.primary}
           label={t('decrease', { label })}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => stepTo(Math.ceil(value / step) - 1)}
         />
-        <Text variant="label" centered aria-live="polite" style={styles.value}>
-          {formatValue(value)}
-        </Text>
+        {typedText === null ? (
+          <Touchable
+            aria-label={`${label}: ${formatValue(value)}`}
+            onPress={() => setTypedText(String(value))}
+            style={styles.value}
+          >
+            <Text variant="label" centered aria-live="polite">
+              {formatValue(value)}
+            </Text>
+          </Touchable>
+        ) : (
+          <Input
+            aria-label={label}
+            autoFocus
+            selectTextOnFocus
+            inputMode={min < 0 ? 'text' : 'numeric'}
+            enterKeyHint="done"
+            isInvalid={Boolean(rangeError)}
+            value={typedText}
+            onChangeText={(text) => setTypedText(text.normalize('NFKC'))}
+            onBlur={commitTypedValue}
+            style={styles.inputFrame}
+            inputStyle={styles.input}
+          />
+        )}
         <IconButton
           icon="plus"
           iconSize={13}
           color={colors.primary}
           label={t('increase', { label })}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => stepTo(Math.floor(value / step) + 1)}
         />
       </View>
     </SettingRow>
@@ -60,5 +103,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 54 },
+  value: { minWidth: 56, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  inputFrame: { width: 64, marginHorizontal: spacing.xs },
+  input: { paddingHorizontal: 0, textAlign: 'center' },
 });

@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWithProviders } from '../../../dev/testing/render';
+import { Text } from '../ui';
+import { ErrorBoundary } from './ErrorBoundary';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('retry mounts a tree that threw again', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  let shouldThrow = true;
+  function Content() {
+    if (shouldThrow) throw new Error('Render failed.');
+    return <Text>Content</Text>;
+  }
+  await renderWithProviders(
+    <ErrorBoundary onError={jest.fn()}>
+      <Content />
+    </ErrorBoundary>,
+  );
+
+  shouldThrow = false;
+  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Content')).toBeOnTheScreen();
+});

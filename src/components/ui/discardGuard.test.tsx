@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderWithProviders } from '../../../dev/testing/render';
+import { Button, FormScreen, useDiscardGuard } from '.';
+
+function Editor({ isDirty }: { isDirty: boolean }) {
+  const navigation = useNavigation();
+  const allowLeaving = useDiscardGuard(isDirty);
+  function save() {
+    allowLeaving();
+    navigation.goBack();
+  }
+  return (
+    <FormScreen title="Editor">
+      <Button label="Save" onPress={save} />
+    </FormScreen>
+  );
+}
+
+test.each([
+  { isDirty: false, buttonNames: ['Back'], expectedRoute: 'Previous' },
+  { isDirty: true, buttonNames: ['Back', 'Keep editing'], expectedRoute: 'Current' },
+  { isDirty: true, buttonNames: ['Back', 'Discard'], expectedRoute: 'Previous' },
+  { isDirty: true, buttonNames: ['Save'], expectedRoute: 'Previous' },
+])(
+  'with isDirty=$isDirty, $buttonNames ends on $expectedRoute',
+  async ({ isDirty, buttonNames, expectedRoute }) => {
+    const { navigation } = await renderWithProviders(<Editor isDirty={isDirty} />);
+    for (const name of buttonNames) await fireEvent.press(screen.getByRole('button', { name }));
+    expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
+  },
+);
