@@ -3,6 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { WeatherLocationFields } from '../../../components/common/WeatherLocationFields';
 import { Card, Field, FormTextField, Section, SegmentedControl, Select } from '../../../components/ui';
 import { getLanguage } from '../../../i18n';
 import { useAuthStore } from '../../../store/authStore';
@@ -15,6 +16,8 @@ export function SchoolProfileFields({ children }: { children?: ReactNode }): Rea
   const { t } = useTranslation('settings');
   const accountEmail = useAuthStore((state) => state.account?.email);
   const { control } = useFormContext<SchoolProfileValues>();
+  const prefecture = useController({ control, name: 'prefecture' }).field;
+  const forecastArea = useController({ control, name: 'forecastArea' }).field;
   const language = useController({ control, name: 'language' }).field;
   const timeZone = useController({ control, name: 'timeZone' });
 
@@ -31,6 +34,13 @@ export function SchoolProfileFields({ children }: { children?: ReactNode }): Rea
       </Card>
       <Section title={t('profile.location')}>
         <Card style={styles.fields}>
+          <WeatherLocationFields
+            value={{ prefecture: prefecture.value, forecastArea: forecastArea.value }}
+            onChange={(location) => {
+              prefecture.onChange(location.prefecture);
+              forecastArea.onChange(location.forecastArea);
+            }}
+          />
           <FormTextField
             control={control}
             name="address"
