@@ -20,6 +20,8 @@ from kitayo.core.middleware import register_middleware
 from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.mail.router import router as mail_router
+from kitayo.mail.template_router import router as templates_router
 from kitayo.news.router import router as news_router
 from kitayo.news.service import NewsService
 from kitayo.points.router import router as points_router
@@ -35,6 +37,8 @@ ROUTERS = (
     school_router,
     students_router,
     points_router,
+    templates_router,
+    mail_router,
     schedule_router,
     events_router,
     weather_router,

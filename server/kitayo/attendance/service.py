@@ -12,7 +12,10 @@ from kitayo.attendance.schemas import EventCreate
 from kitayo.core.errors import ConflictError, ErrorCode, InvalidInputError
 from kitayo.core.idempotency import claim_request_id
 from kitayo.core.notify import publish_change
+from kitayo.mail.attendance_mail import enqueue_attendance_mail
+from kitayo.mail.models import MessageKind
 from kitayo.schools.models import School
+from kitayo.students.models import EventType
 from kitayo.students.service import get_student
 
 MAX_DEVICE_CLOCK_LEAD = timedelta(days=1)
@@ -46,6 +49,9 @@ def record_event(session: Session, school: School, fields: EventCreate, now: dat
     session.add(event)
     session.flush()
     recompute_presence(session, school.id, [student.id])
+    if fields.send_mail:
+        kind = MessageKind.ARRIVAL if event.type == EventType.ARRIVE else MessageKind.DEPARTURE
+        enqueue_attendance_mail(session, school, student, event_id=event.id, kind=kind, at=event.at, now=now)
     publish_change(session, school.id, "students", [student.id])
     publish_change(session, school.id, "attendance")
     return True

@@ -68,6 +68,6 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
-def is_any_of(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+def is_any_of(column: SQLColumnExpression[UUID | None], ids: Collection[UUID]) -> ColumnElement[bool]:
     """Like column.in_(ids), but with one array parameter, since a statement allows only 65,535."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -44,6 +44,8 @@ class ErrorCode(StrEnum):
     # Points
 
     # Mail
+    NO_RECIPIENTS = "no_recipients"
+    BUILT_IN_TEMPLATE = "built_in_template"
 
     # Schedule
     END_BEFORE_START = "end_before_start"

@@ -1,11 +1,14 @@
 """Substitutes {student}, {school}, {time} and {points} in a subject or body."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from datetime import datetime
 from typing import NamedTuple
+from uuid import UUID
 
 from kitayo.core.mime import collapse_to_line
+from kitayo.mail.texts import TEXTS, MailText, format_time
+from kitayo.schools.models import School
 
 PLACEHOLDER = re.compile(r"\{(student|school|time|points)\}")
 # Also matches the full-width braces that a Japanese keyboard types, and a name that lacks one brace.
@@ -15,27 +18,26 @@ PLACEHOLDER_CANDIDATE = re.compile(
 
 
 class AddressedStudent(NamedTuple):
+    id: UUID
     name: str
     points_total: int
 
 
-@dataclass(frozen=True)
-class PlaceholderValues:
-    students: Sequence[AddressedStudent]
-    school: str
-    time: str
-    list_separator: str
+def render_mail(
+    text: MailText, school: School, time: datetime, students: Sequence[AddressedStudent] = ()
+) -> MailText:
+    """Render `text` for one address. Without `students`, {student} and {points} stay as typed."""
+    values = {"school": school.name, "time": format_time(school, time)}
+    if students:
+        separator = TEXTS[school.language].list_separator
+        values["student"] = separator.join(student.name for student in students)
+        values["points"] = separator.join(str(student.points_total) for student in students)
+    return MailText(collapse_to_line(render_text(text.subject, values)), render_text(text.body, values))
 
 
-def render_text(text: str, values: PlaceholderValues) -> str:
+def render_text(text: str, values: Mapping[str, str]) -> str:
     """Substitute in one pass, so that a value that contains a placeholder stays text."""
-    replacements = {
-        "student": values.list_separator.join(student.name for student in values.students),
-        "points": values.list_separator.join(str(student.points_total) for student in values.students),
-        "school": values.school,
-        "time": values.time,
-    }
-    return PLACEHOLDER.sub(lambda match: collapse_to_line(replacements[match[1]]), text)
+    return PLACEHOLDER.sub(lambda match: collapse_to_line(values.get(match[1], match[0])), text)
 
 
 def find_unknown_placeholders(*texts: str) -> list[str]:

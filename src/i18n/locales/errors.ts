@@ -44,6 +44,8 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     // Points
 
     // Mail
+    no_recipients: 'メールアドレスのある宛先を1件以上選んでください',
+    built_in_template: '最初から入っているテンプレートは、削除や種類の変更ができません',
 
     // Schedule
     end_before_start: '終了は開始と同じか、それより後にしてください',
@@ -99,6 +101,8 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     // Points
 
     // Mail
+    no_recipients: 'Choose at least one recipient with an email address',
+    built_in_template: 'A built-in template cannot be deleted or moved to another category',
 
     // Schedule
     end_before_start: 'End must be at or after start',

@@ -18,6 +18,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False)
     op.create_table(
+        "bounce_cursors",
+        sa.Column("mailbox", sa.Text(), nullable=False),
+        sa.Column("uid_validity", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("last_uid", sa.BigInteger(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("mailbox", name=op.f("pk_bounce_cursors")),
+    )
+    op.create_table(
         "forecast_days",
         sa.Column("area_code", sa.Text(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -88,6 +95,72 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_schools_owner_user_id")),
     )
     op.create_table(
+        "alerts",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "mail_failed", "mail_bounced", "student_late", name="alertcode", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("student_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_alerts_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "code", name=op.f("pk_alerts")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "arrival",
+                "departure",
+                "broadcast",
+                "praise",
+                "test",
+                "correction",
+                "alert",
+                name="messagekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("student_id", sa.Uuid(), nullable=True),
+        sa.Column("student_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_messages_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(op.f("ix_messages_event_id"), "messages", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_school_id_created_at_id"),
+        "messages",
+        ["school_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_school_id_kind_created_at_id"),
+        "messages",
+        ["school_id", "kind", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "processed_requests",
         sa.Column("school_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -151,6 +224,43 @@ def upgrade() -> None:
         op.f("ix_students_school_id_name_key"), "students", ["school_id", "name_key"], unique=False
     )
     op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "arrival",
+                "departure",
+                "broadcast",
+                "praise",
+                "schedule",
+                name="templatecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("built_in", sa.Boolean(), nullable=False),
+        sa.Column("in_use", sa.Boolean(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_templates_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+    )
+    op.create_index(op.f("ix_templates_school_id"), "templates", ["school_id"], unique=False)
+    op.create_index(
+        "uq_templates_in_use",
+        "templates",
+        ["school_id", "category"],
+        unique=True,
+        postgresql_where=sa.text("in_use"),
+    )
+    op.create_table(
         "attendance_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -180,6 +290,109 @@ def upgrade() -> None:
         "attendance_events",
         ["student_id", "at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("guardian_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("guardian_name", sa.Text(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=True),
+        sa.Column("student_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "failed",
+                "bounced",
+                "sent",
+                "cancelled",
+                name="deliverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "connection_failed",
+                "timeout",
+                "tls_failed",
+                "authentication_failed",
+                "relay_busy",
+                "relay_refused",
+                "unknown_recipient",
+                "mailbox_full",
+                "blocked",
+                "undeliverable",
+                "guardian_removed",
+                "opted_out",
+                "event_corrected",
+                "cancelled_by_operator",
+                name="deliverycause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("attempts", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claimed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_late", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_deliveries_message_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_deliveries_claimed_until"),
+        "deliveries",
+        ["claimed_until"],
+        unique=False,
+        postgresql_where=sa.text("claimed_until IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_message_id_position"), "deliveries", ["message_id", "position"], unique=True
+    )
+    op.create_index(
+        "ix_deliveries_queue",
+        "deliveries",
+        ["priority", "occurred_at", "position"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_retry_at"),
+        "deliveries",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_deliveries_sent_at"),
+        "deliveries",
+        ["sent_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_deliveries_unsent",
+        "deliveries",
+        ["school_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'sent'"),
     )
     op.create_table(
         "guardians",
@@ -249,19 +462,51 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_guardians_student_id"), table_name="guardians")
     op.drop_index("ix_guardians_lower_email", table_name="guardians")
     op.drop_table("guardians")
+    op.drop_index(
+        "ix_deliveries_unsent", table_name="deliveries", postgresql_where=sa.text("status <> 'sent'")
+    )
+    op.drop_index(
+        op.f("ix_deliveries_sent_at"),
+        table_name="deliveries",
+        postgresql_where=sa.text("sent_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_deliveries_retry_at"),
+        table_name="deliveries",
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_deliveries_queue", table_name="deliveries", postgresql_where=sa.text("status = 'queued'")
+    )
+    op.drop_index(op.f("ix_deliveries_message_id_position"), table_name="deliveries")
+    op.drop_index(
+        op.f("ix_deliveries_claimed_until"),
+        table_name="deliveries",
+        postgresql_where=sa.text("claimed_until IS NOT NULL"),
+    )
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_attendance_events_student_id_at_id"), table_name="attendance_events")
     op.drop_index(op.f("ix_attendance_events_school_id_at"), table_name="attendance_events")
     op.drop_table("attendance_events")
+    op.drop_index("uq_templates_in_use", table_name="templates", postgresql_where=sa.text("in_use"))
+    op.drop_index(op.f("ix_templates_school_id"), table_name="templates")
+    op.drop_table("templates")
     op.drop_index(op.f("ix_students_school_id_name_key"), table_name="students")
     op.drop_table("students")
     op.drop_index(op.f("ix_schedule_items_series_id"), table_name="schedule_items")
     op.drop_index(op.f("ix_schedule_items_school_id_end"), table_name="schedule_items")
     op.drop_table("schedule_items")
     op.drop_table("processed_requests")
+    op.drop_index(op.f("ix_messages_school_id_kind_created_at_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_school_id_created_at_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_event_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_table("alerts")
     op.drop_table("schools")
     op.drop_table("verification_codes")
     op.drop_table("operators")
     op.drop_table("news_feeds")
     op.drop_table("forecast_days")
+    op.drop_table("bounce_cursors")
     op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
     op.drop_table("attempt_counters")
