@@ -32,6 +32,8 @@ export const colors = {
   dangerText: '#B91C1C',
   dangerTint: '#FEF2F2',
 
+  saturdayText: '#1D4ED8',
+
   signageBackground: '#1E1B4B',
 } as const;
 
@@ -74,6 +76,21 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
+
+/** Schedule categories. Contrast is as for `tones`; `onDark` is the accent on the Signage background. */
+export const categoryColors = {
+  indigo: { ...tones.primary, onDark: '#818CF8' },
+  amber: { ...tones.warning, onDark: '#FBBF24' },
+  green: { ...tones.success, onDark: '#34D399' },
+  red: { ...tones.danger, tint: '#FEE2E2', onDark: '#FCA5A5' },
+  grey: { ...tones.neutral, onDark: '#D1D5DB' },
+  pink: { accent: '#EC4899', text: '#9D174D', tint: '#FCE7F3', onDark: '#F9A8D4' },
+  sky: { accent: '#0EA5E9', text: '#075985', tint: '#E0F2FE', onDark: '#7DD3FC' },
+  purple: { accent: '#A855F7', text: '#6B21A8', tint: '#F3E8FF', onDark: '#D8B4FE' },
+  teal: { accent: '#14B8A6', text: '#115E59', tint: '#CCFBF1', onDark: '#5EEAD4' },
+  orange: { accent: '#F97316', text: '#9A3412', tint: '#FFEDD5', onDark: '#FDBA74' },
+  lime: { accent: '#84CC16', text: '#3F6212', tint: '#ECFCCB', onDark: '#BEF264' },
+} as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from dev.demo.attendance import seed_attendance
+from dev.demo.schedule import seed_schedule
 from dev.demo.students import seed_students
 from kitayo.auth.models import Operator
 from kitayo.auth.service import create_operator, find_operator
@@ -29,6 +30,7 @@ DEMO_SCHOOL = SchoolCreate(
 # Each takes (session, school, now). They run in this order.
 SEED_FUNCTIONS = (
     seed_students,
+    seed_schedule,
     seed_attendance,
 )
 

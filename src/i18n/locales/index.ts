@@ -4,6 +4,7 @@ export { common } from './common';
 export { errors } from './errors';
 export { kiosk } from './kiosk';
 export { more } from './more';
+export { schedule } from './schedule';
 export { settings } from './settings';
 export { sync } from './sync';
 export { feeds } from './feeds';
