@@ -4,6 +4,7 @@ import { dismissOverlays } from '../components/ui';
 import { SchoolLoadingScreen } from '../screens/auth/SchoolLoadingScreen';
 import { SchoolSetupScreen } from '../screens/auth/SchoolSetupScreen';
 import { KioskScreen } from '../screens/kiosk/KioskScreen';
+import { SignageScreen } from '../screens/signage/SignageScreen';
 import { useAuthStore } from '../store/authStore';
 import { useLockStore } from '../store/lockStore';
 import { useSchoolStore } from '../store/schoolStore';
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
   if (!isSignedIn) return <AuthNavigator />;
   if (schoolStatus === 'missing') return <SchoolSetupScreen />;
   if (schoolStatus !== 'ready') return <SchoolLoadingScreen />;
+  if (lockMode === 'signage') return <SignageScreen />;
   if (lockMode !== 'unlocked') return <KioskScreen />;
   return <StaffNavigator />;
 }

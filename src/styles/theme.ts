@@ -44,6 +44,7 @@ export const signageColors = {
   text: '#FFFFFF',
   heading: '#C7D2FE',
   caption: '#A5B4FC',
+  notice: '#FCD34D',
 } as const;
 
 /** `high`, `low` and `rain` are also text colours, with a contrast of at least 4.5:1. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,14 @@ import { ScaledText, useDisplayScale } from './ScaledText';
 
 const palette = weatherColors.onDark;
 
+interface TodayWeatherProps {
+  day: ForecastDay;
+  /** Shown after the chance of rain. */
+  accessory?: ReactNode;
+}
+
 /** One day's icon, description, temperatures and chance of rain, for a dark background. */
-export function TodayWeather({ day }: { day: ForecastDay }): ReactElement {
+export function TodayWeather({ day, accessory }: TodayWeatherProps): ReactElement {
   const { t } = useTranslation('feeds');
   const scale = useDisplayScale();
   const weather = describeWeather(day.code, getLanguage());
@@ -30,12 +36,13 @@ export function TodayWeather({ day }: { day: ForecastDay }): ReactElement {
           </View>
         </View>
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrapping]}>
         <Icon name="umbrella" size={20 * scale} color={palette.rain} />
         <ScaledText size={20}>{t('weather.rain')}</ScaledText>
         <ScaledText size={20} bold>
           {formatRainPct(day.rainPct)}
         </ScaledText>
+        {accessory}
       </View>
     </View>
   );
@@ -63,6 +70,7 @@ function Temperature({ label, degrees, color }: TemperatureProps): ReactElement 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
   summary: { flexGrow: 1 },
   details: { flex: 1 },
   temperatures: { flexDirection: 'row', flexWrap: 'wrap' },
