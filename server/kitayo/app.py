@@ -20,11 +20,14 @@ from kitayo.core.middleware import register_middleware
 from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.mail.background import register_mail_jobs
 from kitayo.mail.router import router as mail_router
 from kitayo.mail.template_router import router as templates_router
 from kitayo.news.router import router as news_router
 from kitayo.news.service import NewsService
 from kitayo.points.router import router as points_router
+from kitayo.realtime.hub import RealtimeHub
+from kitayo.realtime.router import router as realtime_router
 from kitayo.schedule.router import router as schedule_router
 from kitayo.schools.router import router as school_router
 from kitayo.students.router import router as students_router
@@ -41,6 +44,7 @@ ROUTERS = (
     mail_router,
     schedule_router,
     events_router,
+    realtime_router,
     weather_router,
     news_router,
 )
@@ -79,6 +83,10 @@ def create_app(
         scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
         with ExitStack() as stack:
             stack.callback(engine.dispose)
+            stack.enter_context(
+                register_mail_jobs(settings, session_factory, mail_transport, clock, listener, scheduler)
+            )
+            app.state.realtime_hub.listen(listener)
 
             feed_refresh = refresh_periodically(
                 weather_service.refresh_school_forecasts, news_service.get_news
@@ -104,6 +112,7 @@ def create_app(
     app.state.settings = settings
     app.state.clock = clock
     app.state.mail_transport = mail_transport
+    app.state.realtime_hub = RealtimeHub()
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.weather_service = weather_service
