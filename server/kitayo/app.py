@@ -9,6 +9,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from fastapi import FastAPI
 
 import kitayo.models  # noqa: F401
+from kitayo.attendance.activity_router import router as student_activity_router
 from kitayo.attendance.router import router as events_router
 from kitayo.auth.router import router as auth_router
 from kitayo.core.clock import Clock, SystemClock
@@ -45,6 +46,7 @@ ROUTERS = (
     schedule_router,
     events_router,
     realtime_router,
+    student_activity_router,
     weather_router,
     news_router,
 )

@@ -8,6 +8,8 @@ import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StudentDetailScreen } from '../screens/students/StudentDetailScreen';
+import { StudentEditScreen } from '../screens/students/StudentEditScreen';
 import { ArticleScreen } from '../screens/weatherNews/ArticleScreen';
 import { WeatherNewsScreen } from '../screens/weatherNews/WeatherNewsScreen';
 import { navigationTheme, screenOptions } from './options';
@@ -22,6 +24,8 @@ export function StaffNavigator(): ReactElement {
       <ScreenBannerContext value={<SyncBanner />}>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
+          <Stack.Screen name="StudentEdit" component={StudentEditScreen} />
           <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />
           <Stack.Screen name="Article" component={ArticleScreen} />
           <Stack.Screen name="Inquiry" component={InquiryScreen} />

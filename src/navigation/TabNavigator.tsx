@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { screenOptions } from './options';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Students" component={StudentsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -10,7 +10,7 @@ export type TabParamList = {
       }
     | undefined;
   Schedule: undefined;
-  Students: undefined;
+  Students: { studentId?: string } | undefined;
   More: undefined;
 };
 

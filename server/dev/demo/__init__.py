@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from dev.demo.attendance import seed_attendance
+from dev.demo.points import seed_points
 from dev.demo.schedule import seed_schedule
 from dev.demo.students import seed_students
 from kitayo.auth.models import Operator
@@ -32,6 +33,7 @@ SEED_FUNCTIONS = (
     seed_students,
     seed_schedule,
     seed_attendance,
+    seed_points,
 )
 
 

@@ -11,7 +11,7 @@ from kitayo.students.models import Student
 def lock_students(
     session: Session, school_id: UUID, student_ids: Collection[UUID] | None
 ) -> ColumnElement[bool]:
-    """Lock `student_ids`, or every student of the school, until commit. Return the condition that selects them.
+    """Lock `student_ids`, or every student of the school, until commit. Return their WHERE condition.
 
     A statement takes its snapshot before it waits for a lock, so an UPDATE that aggregates other tables must
     follow this separate statement to see the rows that the previous lock holder committed.

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, FAB_CLEARANCE } from '../../../components/ui';
+import { useLayout } from '../../../hooks/useLayout';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import type { StudentResponse } from '../../../services/api/schema';
+import { refreshRoster } from '../../../services/sync/rosterSync';
+import { colors } from '../../../styles/theme';
+import { applyRosterView, DEFAULT_ROSTER_VIEW } from '../rosterView';
+import { RosterToolbar } from './RosterToolbar';
+import { StudentRow } from './StudentRow';
+
+interface RosterListProps {
+  students: StudentResponse[];
+  selectedId: string | undefined;
+  onOpenStudent: (studentId: string) => void;
+}
+
+export function RosterList({ students, selectedId, onOpenStudent }: RosterListProps): ReactElement {
+  const { t } = useTranslation('students');
+  const { isTablet } = useLayout();
+  const [view, setView] = useState(DEFAULT_ROSTER_VIEW);
+  const visibleStudents = useMemo(() => applyRosterView(students, view), [students, view]);
+  const refreshProps = usePullToRefresh(() => refreshRoster());
+
+  return (
+    <View style={styles.pane}>
+      <RosterToolbar view={view} onChange={setView} />
+      <FlashList
+        // A new order or filter starts at the top.
+        key={`${view.sort} ${view.filter}`}
+        data={visibleStudents}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <StudentRow student={item} isSelected={item.id === selectedId} onPress={onOpenStudent} />
+        )}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={isTablet ? undefined : styles.aboveFab}
+        ListEmptyComponent={
+          <EmptyState
+            compact
+            icon="search"
+            title={t('noMatches')}
+            action={{ label: t('showAll'), onPress: () => setView({ ...view, query: '', filter: 'all' }) }}
+          />
+        }
+        {...refreshProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: colors.surface },
+  aboveFab: { paddingBottom: FAB_CLEARANCE },
+});

@@ -1,0 +1,37 @@
+import type { StudentResponse } from '../../services/api/schema';
+import { compareGrades } from '../../utils/grades';
+import { searchStudents } from '../../utils/studentSearch';
+
+export const ROSTER_SORTS = ['reading', 'grade', 'points'] as const;
+export const ROSTER_FILTERS = ['all', 'bounced', 'inactive'] as const;
+
+export interface RosterView {
+  query: string;
+  sort: (typeof ROSTER_SORTS)[number];
+  filter: (typeof ROSTER_FILTERS)[number];
+}
+
+export const DEFAULT_ROSTER_VIEW: RosterView = { query: '', sort: 'reading', filter: 'all' };
+
+const comparators: Record<RosterView['sort'], (first: StudentResponse, second: StudentResponse) => number> = {
+  reading: () => 0,
+  grade: (first, second) => compareGrades(first.grade, second.grade),
+  points: (first, second) => second.pointsTotal - first.pointsTotal,
+};
+
+export function hasBouncedAddress(student: StudentResponse): boolean {
+  return student.guardians.some(({ bouncedAt }) => bouncedAt !== null);
+}
+
+/** `students` must be in reading order, which the stable sort keeps among ties. Inactive students come last. */
+export function applyRosterView(students: StudentResponse[], view: RosterView): StudentResponse[] {
+  const predicates: Record<RosterView['filter'], (student: StudentResponse) => boolean> = {
+    all: () => true,
+    bounced: hasBouncedAddress,
+    inactive: (student) => !student.active,
+  };
+  const compare = comparators[view.sort];
+  return searchStudents(students, view.query)
+    .filter(predicates[view.filter])
+    .sort((first, second) => Number(second.active) - Number(first.active) || compare(first, second));
+}
