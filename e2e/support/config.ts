@@ -8,7 +8,8 @@ export const rootDirectory = path.resolve(__dirname, '../..');
 export const viewports = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
     .split(path.delimiter)
     .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)));
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { dismissOverlays } from '../components/ui';
+import { useTemplates } from '../hooks/useTemplates';
 import { SchoolLoadingScreen } from '../screens/auth/SchoolLoadingScreen';
 import { SchoolSetupScreen } from '../screens/auth/SchoolSetupScreen';
 import { KioskScreen } from '../screens/kiosk/KioskScreen';
@@ -16,6 +17,8 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useAuthStore((state) => state.token !== null);
   const schoolStatus = useSchoolStore((state) => state.status);
   const lockMode = useLockStore((state) => state.mode);
+  // Stores the built-in templates as soon as the school exists, before the first check-in mail needs them.
+  useTemplates();
 
   // A staff toast or dialog must not stay visible over the kiosk or the sign-in screen.
   const isStaffVisible = isSignedIn && lockMode === 'unlocked';

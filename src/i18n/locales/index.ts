@@ -13,3 +13,4 @@ export { sync } from './sync';
 export { feeds } from './feeds';
 export { inquiry } from './inquiry';
 export { signage } from './signage';
+export { templates } from './templates';
