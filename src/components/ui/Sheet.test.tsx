@@ -40,3 +40,14 @@ test('a toast is rendered once while a sheet is open', async () => {
   await act(() => showToast({ message: 'Saved' }));
   expect(screen.getAllByText('Saved')).toHaveLength(1);
 });
+
+test.each([
+  [100, 1],
+  [10, 0],
+])('a downward swipe of %i points on the title calls onClose %i times', async (distance, expectedCount) => {
+  const onClose = await renderSheet(false);
+  const title = screen.getByRole('heading', { name: 'Add points' });
+  await fireEvent(title, 'responderGrant', { nativeEvent: { pageY: 400 } });
+  await fireEvent(title, 'responderRelease', { nativeEvent: { pageY: 400 + distance } });
+  expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});

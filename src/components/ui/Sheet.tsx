@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
+
+const MIN_SWIPE_DISTANCE = 48;
 
 interface SheetProps {
   /** Defaults to true, for a sheet that is rendered conditionally. */
@@ -62,12 +64,14 @@ function OpenSheet({
       panelStyle={{ ...shape, height: scroll ? undefined : 640 }}
       overlay={<OverlayHost />}
     >
-      {!isTablet && <View style={styles.handle} />}
-      {!hideTitle && (
-        <Text role="heading" variant="subheading" style={[styles.title, { marginLeft: gutter }]}>
-          {title}
-        </Text>
-      )}
+      <SwipeDownArea onSwipeDown={() => void requestClose()}>
+        {!isTablet && <View style={styles.handle} />}
+        {!hideTitle && (
+          <Text role="heading" variant="subheading" style={[styles.title, { marginLeft: gutter }]}>
+            {title}
+          </Text>
+        )}
+      </SwipeDownArea>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -92,6 +96,29 @@ function OpenSheet({
         style={styles.close}
       />
     </ModalLayer>
+  );
+}
+
+function SwipeDownArea({
+  onSwipeDown,
+  children,
+}: {
+  onSwipeDown: () => void;
+  children: ReactNode;
+}): ReactElement {
+  const startY = useRef(0);
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => {
+        startY.current = nativeEvent.pageY;
+      }}
+      onResponderRelease={({ nativeEvent }) => {
+        if (nativeEvent.pageY - startY.current >= MIN_SWIPE_DISTANCE) onSwipeDown();
+      }}
+    >
+      {children}
+    </View>
   );
 }
 
