@@ -6,9 +6,15 @@ import { browserFiles } from './files';
 
 const SECURE_KEY_PREFIX = 'secure/';
 
-function BrowserWebView({ url, title, onLoad }: WebViewProps): ReactElement {
+function BrowserWebView({ url, title, onLoad, onError }: WebViewProps): ReactElement {
   return (
-    <iframe src={url} title={title} sandbox="" onLoad={() => onLoad()} style={{ flex: 1, border: 'none' }} />
+    <iframe
+      src={url}
+      title={title}
+      sandbox=""
+      onLoad={() => (navigator.onLine ? onLoad() : onError())}
+      style={{ flex: 1, border: 'none' }}
+    />
   );
 }
 

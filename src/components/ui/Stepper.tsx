@@ -53,7 +53,7 @@ export function Stepper({
   }
 
   return (
-    <SettingRow label={label} hint={hint} error={rangeError ?? error}>
+    <SettingRow hasWideControl label={label} hint={hint} error={rangeError ?? error}>
       <View style={styles.controls}>
         <IconButton
           icon="minus"
@@ -103,7 +103,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 56, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  value: { minWidth: 60, minHeight: sizes.touchTarget, justifyContent: 'center' },
   inputFrame: { width: 64, marginHorizontal: spacing.xs },
   input: { paddingHorizontal: 0, textAlign: 'center' },
 });

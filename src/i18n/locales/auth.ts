@@ -3,7 +3,7 @@ import { defineLocale } from '../defineLocale';
 export const auth = defineLocale({
   ja: {
     appName: 'Kitayo',
-    tagline: 'ワンタッチで、「着いたよ」がおうちに届く。',
+    tagline: 'タッチひとつで、おうちに「きたよ」。',
     email: 'メールアドレス',
     emailPlaceholder: 'you@school.example',
     password: 'パスワード',
@@ -32,7 +32,7 @@ export const auth = defineLocale({
       send: 'コードを送信',
       heading: 'メールをご確認ください',
       label: '確認コード',
-      hint: '届かないときは、迷惑メールフォルダもご確認ください。',
+      hint: '届かないときは迷惑メールもご確認ください。',
       invalid: '6桁の数字を入力してください',
       resend: 'コードを再送信',
       resent: '新しいコードを送りました',

@@ -2,7 +2,7 @@ import { defineLocale } from '../defineLocale';
 
 export const more = defineLocale({
   ja: {
-    data: { title: 'データ', description: 'CSVの取り込み・書き出しとリセット' },
+    data: { title: 'データ', description: '取り込み、書き出し、リセット' },
     weatherNews: { title: '天気とニュース', description: '5日間の予報と教育ニュース' },
     inquiry: { title: 'お問い合わせ', description: 'ご質問・ご要望・不具合の報告' },
     manual: { title: 'マニュアル', description: '使い方をPDFで読む' },

@@ -17,7 +17,7 @@ export const settings = defineLocale({
     pointsPerArrivalHint: '入室のたびに自動で加算',
     dupWindowMin: '二度押し防止',
     dupWindowMinHint: 'この間の再タッチは記録しません',
-    lateAlertMinutes: '未到着のお知らせ',
+    lateAlertMinutes: '未到着の通知',
     lateAlertMinutesHint: '予定時刻を過ぎたら先生に通知',
     notifyArrive: '入室をメールで知らせる',
     notifyLeave: '退室をメールで知らせる',
@@ -27,7 +27,7 @@ export const settings = defineLocale({
     languages: { system: '自動', ja: '日本語', en: 'English' },
     profile: {
       title: '教室の情報',
-      description: '教室名、住所、差出人、タイムゾーン',
+      description: '教室名、所在地、差出人',
       location: '所在地',
       name: '教室名',
       namePlaceholder: '例：さくら学習塾',
@@ -95,7 +95,7 @@ export const settings = defineLocale({
     languages: { system: 'Automatic', ja: '日本語', en: 'English' },
     profile: {
       title: 'School profile',
-      description: 'Name, address, sender and time zone',
+      description: 'Name, location and sender',
       location: 'Location',
       name: 'School name',
       namePlaceholder: 'e.g. Sakura Academy',

@@ -8,13 +8,9 @@ import { FormErrorBanner } from '../../components/common/FormErrorBanner';
 import { showSubmitToast } from '../../components/common/showSubmitToast';
 import { Button, FormScreen, useDiscardGuard } from '../../components/ui';
 import { setFormError } from '../../services/api/errorMessages';
+import { pickChangedFields } from '../../utils/changedFields';
 import { SchoolProfileFields } from './components/SchoolProfileFields';
-import {
-  createSchoolProfileSchema,
-  getProfileChanges,
-  toProfileValues,
-  type SchoolProfileValues,
-} from './schoolForm';
+import { createSchoolProfileSchema, toProfileValues, type SchoolProfileValues } from './schoolForm';
 import { useSchoolEditor } from './useSchoolEditor';
 
 export function SchoolProfileScreen(): ReactElement | null {
@@ -27,7 +23,7 @@ export function SchoolProfileScreen(): ReactElement | null {
   if (!initialValues) return null;
 
   const save = async (values: SchoolProfileValues): Promise<void> => {
-    const changes = getProfileChanges(initialValues, values);
+    const changes = pickChangedFields(initialValues, values);
     if (Object.keys(changes).length > 0) {
       const result = await updateSchool(changes);
       if (result.status === 'refused') return setFormError(form, result.error);

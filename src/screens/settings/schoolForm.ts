@@ -1,14 +1,11 @@
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
-import type { SchoolResponse, SchoolUpdate } from '../../services/api/schema';
+import type { SchoolResponse } from '../../services/api/schema';
 import { PIN_LENGTH } from '../../store/lockStore';
 import { isEmailAddress } from '../../utils/email';
+import { createTextSchema } from '../../utils/textSchema';
 import { createDigitsSchema } from '../auth/rules';
-
-function createTextSchema(max: number): z.ZodString {
-  return z.string().trim().max(max, i18n.t('validation.tooLong', { max }));
-}
 
 export function createPinSchema(): z.ZodString {
   return createDigitsSchema(PIN_LENGTH, i18n.t('pin.invalid', { ns: 'settings' }));
@@ -35,11 +32,4 @@ export type SchoolProfileValues = z.infer<ReturnType<typeof createSchoolProfileS
 export function toProfileValues(school: SchoolResponse): SchoolProfileValues {
   const { name, address, prefecture, forecastArea, timeZone, senderName, replyTo, language } = school;
   return { name, address, prefecture, forecastArea, timeZone, senderName, replyTo: replyTo ?? '', language };
-}
-
-/** Returns only the changed fields, so that the edit does not overwrite what another device changed. */
-export function getProfileChanges(initial: SchoolProfileValues, values: SchoolProfileValues): SchoolUpdate {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== initial[name as keyof SchoolProfileValues]),
-  );
 }
