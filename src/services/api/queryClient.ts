@@ -1,7 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { SECOND_MS } from '../../utils/dates';
+import type { Topic } from '../sync/queueEntry';
 import { toApiError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `topics` lists further topics whose changes invalidate the query. */
+    queryMeta: { topics?: Topic[] };
+  }
+}
 
 /** A query key starts with its realtime topic, which is what change notifications invalidate. */
 export const queryClient = new QueryClient({

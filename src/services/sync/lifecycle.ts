@@ -51,7 +51,10 @@ function startSync(token: string, pushGateway: PushGateway): () => void {
   const register = () => (useSchoolStore.getState().school ? pushGateway.register(token) : undefined);
   let unregister = register();
 
-  const maintenanceTimer = setInterval(runMaintenance, MINUTE_MS);
+  const maintenanceTimer = setInterval(() => {
+    if (useConnectionStore.getState().isOffline) synchronize();
+    else runMaintenance();
+  }, MINUTE_MS);
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') synchronize();
   });

@@ -35,6 +35,7 @@ export function refreshRoster(ids: string[] | null = null): Promise<void> {
 }
 
 async function fetchStaleStudents(): Promise<void> {
+  if (useRosterStore.getState().status === 'error') useRosterStore.setState({ status: 'loading' });
   try {
     while (isWholeRosterStale || staleIds.size > 0) await fetchNextBatch();
   } catch {

@@ -5,9 +5,8 @@ import { clearAlerts } from '../../store/alertStore';
 import { decodeAccount, expireToken, loadToken, replaceToken, useAuthStore } from '../../store/authStore';
 import { lockKiosk, resetPinAttempts } from '../../store/lockStore';
 import { loadQueue } from '../../store/queueStore';
-import { loadRoster } from './rosterSync';
 import { loadSchool } from '../../store/schoolStore';
-import { DAY_MS, SECOND_MS } from '../../utils/dates';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../utils/dates';
 import { apiClient } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import type { TokenResponse } from '../api/schema';
@@ -18,8 +17,13 @@ import {
   createStoredValue,
   logStorageError,
 } from '../storage/storedValue';
+import { loadRoster } from './rosterSync';
 
 const storedCacheOwner = createStoredValue(`${CACHE_KEY_PREFIX}accountId`, z.string());
+
+// On a device whose clock is days ahead, a new token looks due at once. This limits its renewals.
+const MIN_RENEWAL_INTERVAL_MS = HOUR_MS;
+let lastRenewal: { token: string; time: number } | null = null;
 
 async function clearCaches(): Promise<void> {
   queryClient.clear();
@@ -67,9 +71,12 @@ export async function signOut(): Promise<void> {
 export async function renewTokenIfDue(): Promise<void> {
   const { token } = useAuthStore.getState();
   if (!token) return;
+  if (lastRenewal?.token === token && Date.now() < lastRenewal.time + MIN_RENEWAL_INTERVAL_MS) return;
   const { iat = 0, exp = 0 } = jwtDecode(token);
   if (Date.now() < iat * SECOND_MS + Math.min(DAY_MS, ((exp - iat) * SECOND_MS) / 2)) return;
 
   const response = await apiClient.post<TokenResponse>('/auth/refresh').catch(() => null);
-  if (response && token === useAuthStore.getState().token) await replaceToken(response.data.accessToken);
+  if (!response || token !== useAuthStore.getState().token) return;
+  lastRenewal = { token: response.data.accessToken, time: Date.now() };
+  await replaceToken(lastRenewal.token);
 }

@@ -85,6 +85,7 @@ export function ConfirmationDialog({
             </Text>
           </Touchable>
           <Touchable
+            aria-label={t(`confirm.${type}`)}
             onPress={onConfirm}
             style={[buttonStyle, styles.confirmButton, { backgroundColor: tones[tone].text }]}
           >
