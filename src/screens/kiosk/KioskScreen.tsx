@@ -116,7 +116,7 @@ export function KioskScreen(): ReactElement {
         <ConfirmationDialog
           tap={checkIn.tap}
           hasNamesake={roster.namesakeIds.has(checkIn.tap.student.id)}
-          onConfirm={checkIn.confirm}
+          onConfirm={() => void checkIn.confirm()}
           onCancel={checkIn.cancel}
           onSwitchType={checkIn.switchType}
         />

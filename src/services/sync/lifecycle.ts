@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useAuthStore } from '../../store/authStore';
 import { setOffline, useConnectionStore } from '../../store/connectionStore';
-import { loadLock } from '../../store/lockStore';
+import { loadLock, useLockStore } from '../../store/lockStore';
 import { loadPreferences } from '../../store/preferencesStore';
 import { expirePresence } from '../../store/rosterStore';
 import { useSchoolStore } from '../../store/schoolStore';
@@ -12,6 +12,7 @@ import { apiClient } from '../api/client';
 import type { PushGateway } from '../device/pushGateway';
 import type { SecureStorage } from '../device/types';
 import { setSecureStorage } from '../storage/secrets';
+import { reportKioskContact } from './kioskContact';
 import { cancelRetry, flushQueue } from './queueSender';
 import { refreshRoster } from './rosterSync';
 import { renewTokenIfDue, restoreSession } from './session';
@@ -70,6 +71,10 @@ function startSync(token: string, pushGateway: PushGateway): () => void {
       if (!school || previous.school) return;
       unregister ??= register();
       void refreshRoster();
+      void reportKioskContact();
+    }),
+    useLockStore.subscribe((_, previous) => {
+      if (previous.mode === 'unlocked') void reportKioskContact();
     }),
   ];
   synchronize();
@@ -92,6 +97,7 @@ function synchronize(): void {
 function runMaintenance(): void {
   expirePresence();
   void renewTokenIfDue();
+  void reportKioskContact();
   // An empty list fetches only what an earlier failure left stale.
   void refreshRoster([]);
 }

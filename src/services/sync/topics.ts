@@ -8,7 +8,8 @@ export function refreshTopic(topic: Topic, ids: string[] | null = null): void {
   if (topic === 'school') void refreshSchool();
   if (topic === 'students') void refreshRoster(ids);
   void queryClient.invalidateQueries({
- predicate: ({ queryKey, meta }) => queryKey[0] === topic || meta?.topics?.includes(topic) === true });
+    predicate: ({ queryKey, meta }) => queryKey[0] === topic || meta?.topics?.includes(topic) === true,
+  });
 }
 
 export async function refreshAllTopics(): Promise<void> {
