@@ -10,7 +10,10 @@ from fastapi import FastAPI
 
 import kitayo.models  # noqa: F401
 from kitayo.attendance.activity_router import router as student_activity_router
+from kitayo.attendance.late_alerts import schedule_late_alerts
+from kitayo.attendance.report_router import router as report_router
 from kitayo.attendance.router import router as events_router
+from kitayo.attendance.today_router import router as today_router
 from kitayo.auth.router import router as auth_router
 from kitayo.core.clock import Clock, SystemClock
 from kitayo.core.database import create_database_engine, create_session_factory
@@ -31,6 +34,7 @@ from kitayo.realtime.hub import RealtimeHub
 from kitayo.realtime.router import router as realtime_router
 from kitayo.schedule.router import router as schedule_router
 from kitayo.schools.router import router as school_router
+from kitayo.students.promotion_router import router as promotion_router
 from kitayo.students.router import router as students_router
 from kitayo.weather.router import router as weather_router
 from kitayo.weather.service import WeatherService
@@ -47,6 +51,9 @@ ROUTERS = (
     events_router,
     realtime_router,
     student_activity_router,
+    today_router,
+    report_router,
+    promotion_router,
     weather_router,
     news_router,
 )
@@ -94,6 +101,7 @@ def create_app(
                 weather_service.refresh_school_forecasts, news_service.get_news
             )
             stack.callback(asyncio.create_task(feed_refresh).cancel)
+            schedule_late_alerts(scheduler, session_factory, clock)
 
             # Subscriptions and jobs are registered above this line.
             stack.enter_context(listener)

@@ -1,6 +1,8 @@
 """Helpers shared by the tests."""
 
+import threading
 import time
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -77,3 +79,15 @@ def post_event(client, student, event_type="arrive", at=START_TIME, **fields):
 def record_event(client, student, event_type="arrive", at=START_TIME, **fields):
     """Post an event that must be accepted, and return it."""
     return read_json(post_event(client, student, event_type, at, **fields), 201)["event"]
+
+
+def run_concurrently(*functions):
+    """Call each function in a thread of its own, starting together, and return the results in order."""
+    barrier = threading.Barrier(len(functions))
+
+    def call(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(call, functions))

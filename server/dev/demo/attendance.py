@@ -7,6 +7,7 @@ from random import Random
 from sqlalchemy import insert, select
 from sqlalchemy.orm import Session
 
+from kitayo.attendance.late_alerts import claim_late_students
 from kitayo.attendance.models import AttendanceEvent, EventSource
 from kitayo.attendance.presence import recompute_presence
 from kitayo.schools.days import get_attendance_date, get_day_start
@@ -91,3 +92,5 @@ def seed_attendance(session: Session, school: School, now: datetime) -> None:
     session.execute(insert(AttendanceEvent).values(school_id=school.id, source=EventSource.KIOSK), events)
     recompute_presence(session, school.id)
     session.expire_all()
+    # The operator already knows of the late students, so the demo starts without an alert.
+    claim_late_students(session, school, now)

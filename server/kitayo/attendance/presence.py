@@ -5,7 +5,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from kitayo.attendance.models import AttendanceEvent
-from kitayo.core.database import is_any_of
+from kitayo.students.locks import lock_students
 from kitayo.students.models import Student
 
 
@@ -16,13 +16,7 @@ def recompute_presence(
 
     Of two events with the same time, the departure is the later one.
     """
-    conditions = [Student.school_id == school_id]
-    if student_ids is not None:
-        conditions.append(is_any_of(Student.id, student_ids))
-    # Locking in a separate statement gives the UPDATE a snapshot that includes concurrent check-ins.
-    session.execute(
-        select(Student.id).where(*conditions).order_by(Student.id).with_for_update(key_share=True)
-    )
+    condition = lock_students(session, school_id, student_ids)
     latest_event = (
         select(AttendanceEvent)
         .where(AttendanceEvent.student_id == Student.id)
@@ -31,7 +25,7 @@ def recompute_presence(
     )
     session.execute(
         update(Student)
-        .where(*conditions)
+        .where(condition)
         .values(
             last_event_type=latest_event.with_only_columns(AttendanceEvent.type).scalar_subquery(),
             last_event_at=latest_event.with_only_columns(AttendanceEvent.at).scalar_subquery(),

@@ -1,5 +1,6 @@
 """Records arrivals and departures."""
 
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -9,16 +10,20 @@ from sqlalchemy.orm import Session
 from kitayo.attendance.models import AttendanceEvent, EventSource
 from kitayo.attendance.presence import recompute_presence
 from kitayo.attendance.schemas import EventCreate
+from kitayo.core.device_time import check_device_time
 from kitayo.core.errors import ConflictError, ErrorCode, InvalidInputError
 from kitayo.core.idempotency import claim_request_id
 from kitayo.core.notify import publish_change
+from kitayo.core.pagination import fetch_page
 from kitayo.mail.attendance_mail import enqueue_attendance_mail
 from kitayo.mail.models import MessageKind
+from kitayo.points.automatic import award_arrival_points
 from kitayo.schools.models import School
-from kitayo.students.models import EventType
+from kitayo.students.models import EventType, Student
 from kitayo.students.service import get_student
 
-MAX_DEVICE_CLOCK_LEAD = timedelta(days=1)
+# Staff enter what has already happened; this allows only for their device's clock.
+MAX_STAFF_TIME_LEAD = timedelta(minutes=5)
 
 
 def find_event(session: Session, school_id: UUID, event_id: UUID) -> AttendanceEvent | None:
@@ -27,16 +32,28 @@ def find_event(session: Session, school_id: UUID, event_id: UUID) -> AttendanceE
     )
 
 
+def list_events(
+    session: Session, school_id: UUID, student_id: UUID | None, cursor: str | None, limit: int
+) -> tuple[Sequence[AttendanceEvent], str | None]:
+    statement = select(AttendanceEvent).where(AttendanceEvent.school_id == school_id)
+    if student_id is not None:
+        statement = statement.where(
+            AttendanceEvent.student_id == get_student(session, school_id, student_id).id
+        )
+    return fetch_page(session, statement, AttendanceEvent.at, AttendanceEvent.id, cursor, limit)
+
+
 def record_event(session: Session, school: School, fields: EventCreate, now: datetime) -> bool:
     """Record the event with its points and mail. Return False if fields.id was already processed."""
     if not claim_request_id(session, school.id, fields.id):
         return False
-    if fields.at > now + MAX_DEVICE_CLOCK_LEAD:
-        raise InvalidInputError(ErrorCode.TIME_IN_FUTURE, "at is more than one day ahead.", field="at")
     student = get_student(session, school.id, fields.student_id, lock=True)
     source = EventSource(fields.source)
     if source == EventSource.KIOSK:
+        check_device_time(fields.at, now)
         _check_duplicate_window(session, school, student.id, fields.at)
+    else:
+        check_staff_time(fields.at, now)
 
     event = AttendanceEvent(
         id=fields.id,
@@ -47,14 +64,46 @@ def record_event(session: Session, school: School, fields: EventCreate, now: dat
         source=source,
     )
     session.add(event)
-    session.flush()
-    recompute_presence(session, school.id, [student.id])
+    apply_event_change(session, school.id, student.id)
+    if event.type == EventType.ARRIVE:
+        award_arrival_points(session, school, student.id, event.id, event.at)
     if fields.send_mail:
-        kind = MessageKind.ARRIVAL if event.type == EventType.ARRIVE else MessageKind.DEPARTURE
-        enqueue_attendance_mail(session, school, student, event_id=event.id, kind=kind, at=event.at, now=now)
-    publish_change(session, school.id, "students", [student.id])
-    publish_change(session, school.id, "attendance")
+        enqueue_event_mail(session, school, student, event, now)
     return True
+
+
+def apply_event_change(session: Session, school_id: UUID, student_id: UUID) -> None:
+    """Flush a change to the student's events, recompute their presence and notify the devices."""
+    session.flush()
+    recompute_presence(session, school_id, [student_id])
+    publish_change(session, school_id, "students", [student_id])
+    publish_change(session, school_id, "attendance")
+
+
+def enqueue_event_mail(
+    session: Session,
+    school: School,
+    student: Student,
+    event: AttendanceEvent,
+    now: datetime,
+    skipped_guardian_ids: Collection[UUID] = (),
+) -> None:
+    kind = MessageKind.ARRIVAL if event.type == EventType.ARRIVE else MessageKind.DEPARTURE
+    enqueue_attendance_mail(
+        session,
+        school,
+        student,
+        event_id=event.id,
+        kind=kind,
+        at=event.at,
+        now=now,
+        skipped_guardian_ids=skipped_guardian_ids,
+    )
+
+
+def check_staff_time(at: datetime, now: datetime) -> None:
+    if at > now + MAX_STAFF_TIME_LEAD:
+        raise InvalidInputError(ErrorCode.TIME_IN_FUTURE, "at must not be in the future.", field="at")
 
 
 def _check_duplicate_window(session: Session, school: School, student_id: UUID, at: datetime) -> None:

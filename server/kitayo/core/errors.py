@@ -53,6 +53,7 @@ class ErrorCode(StrEnum):
     # Attendance
     DUPLICATE_EVENT = "duplicate_event"
     TIME_IN_FUTURE = "time_in_future"
+    STUDENT_NOT_LATE = "student_not_late"
 
     # Datasets
 

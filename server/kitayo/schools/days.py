@@ -12,12 +12,18 @@ def get_attendance_date(at: datetime, zone: ZoneInfo) -> date:
 
 
 def get_day_start(attendance_date: date, zone: ZoneInfo) -> datetime:
-    return datetime.combine(attendance_date, time(DAY_START_HOUR), zone).astimezone(UTC)
+    return get_time_in_day(attendance_date, time(DAY_START_HOUR), zone)
 
 
 def get_day_end(attendance_date: date, zone: ZoneInfo) -> datetime:
     """Return the exclusive end of the attendance day."""
     return get_day_start(attendance_date + timedelta(days=1), zone)
+
+
+def get_time_in_day(attendance_date: date, wall_time: time, zone: ZoneInfo) -> datetime:
+    """Return the instant of `wall_time` in the attendance day. A time before 04:00 is past midnight."""
+    calendar_date = attendance_date + timedelta(days=1 if wall_time.hour < DAY_START_HOUR else 0)
+    return datetime.combine(calendar_date, wall_time, zone).astimezone(UTC)
 
 
 def get_presence_expiry(arrived_at: datetime, zone: ZoneInfo) -> datetime:

@@ -4,11 +4,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from kitayo.auth.models import Operator
-from kitayo.core.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
+from kitayo.core.errors import ConflictError, ErrorCode, NotFoundError
 from kitayo.core.notify import publish_change
 from kitayo.schools.models import School
 from kitayo.schools.pin import hash_pin
-from kitayo.schools.prefectures import find_prefecture
+from kitayo.schools.prefectures import get_forecast_area, get_prefecture
 from kitayo.schools.schemas import SchoolCreate, SchoolUpdate
 
 
@@ -62,19 +62,10 @@ def _resolve_prefecture(school: School) -> None:
     if school.prefecture is None:
         school.lat = school.lon = None
         return
-    prefecture = find_prefecture(school.prefecture)
-    if prefecture is None:
-        raise InvalidInputError(
-            ErrorCode.UNKNOWN_PREFECTURE, "prefecture is not a prefecture of Japan.", field="prefecture"
-        )
+    prefecture = get_prefecture(school.prefecture)
     school.prefecture, school.lat, school.lon = prefecture.name, prefecture.lat, prefecture.lon
 
 
 def _check_forecast_area(school: School) -> None:
-    if school.forecast_area is None:
-        return
-    prefecture = find_prefecture(school.prefecture or "")
-    if prefecture is None or prefecture.find_area(school.forecast_area) is None:
-        raise InvalidInputError(
-            ErrorCode.UNKNOWN_FORECAST_AREA, "forecastArea is not in the prefecture.", field="forecastArea"
-        )
+    if school.forecast_area is not None:
+        get_forecast_area(get_prefecture(school.prefecture or ""), school.forecast_area)

@@ -53,7 +53,10 @@ class Student(Base):
 
 class Guardian(Base):
     __tablename__ = "guardians"
-    __table_args__ = (Index("ix_guardians_lower_email", text("lower(email)")),)
+    __table_args__ = (
+        Index("ix_guardians_lower_email", text("lower(email)")),
+        Index("ix_guardians_bounced", "student_id", postgresql_where=text("bounced_at IS NOT NULL")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     student_id: Mapped[UUID] = mapped_column(ForeignKey("students.id", ondelete="CASCADE"), index=True)
@@ -68,3 +71,15 @@ class Guardian(Base):
     bounced_at: Mapped[datetime | None]
 
     student: Mapped[Student] = relationship(back_populates="guardians")
+
+
+class Promotion(Base):
+    """One application of the new school year."""
+
+    __tablename__ = "promotions"
+
+    school_id: Mapped[UUID] = mapped_column(ForeignKey("schools.id", ondelete="CASCADE"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    promoted_count: Mapped[int]
+    deactivated_count: Mapped[int]
+    applied_at: Mapped[datetime]

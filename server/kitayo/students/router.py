@@ -6,7 +6,13 @@ from fastapi import APIRouter, Query, Response
 from kitayo.core.dependencies import CurrentTime, DatabaseSession
 from kitayo.schools.dependencies import CurrentSchool
 from kitayo.students import roster, service
-from kitayo.students.schemas import StudentCreate, StudentList, StudentResponse, StudentUpdate
+from kitayo.students.schemas import (
+    ExpectedDaysUpdate,
+    StudentCreate,
+    StudentList,
+    StudentResponse,
+    StudentUpdate,
+)
 
 router = APIRouter(prefix="/students", tags=["students"])
 
@@ -39,6 +45,15 @@ def create_student(
     if not service.create_student(session, school.id, body, now):
         response.status_code = 200
     return roster.find_roster_entry(session, school, body.id, now)
+
+
+@router.put("/expected-days")
+def set_expected_days(
+    body: ExpectedDaysUpdate, school: CurrentSchool, session: DatabaseSession, now: CurrentTime
+) -> StudentList:
+    """Set the weekly attendance days of many students at once, and return those that exist."""
+    service.set_expected_days(session, school.id, body)
+    return StudentList(items=roster.read_roster(session, school, now, body.student_ids))
 
 
 @router.get("/{student_id}")

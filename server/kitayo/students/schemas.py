@@ -60,6 +60,16 @@ class GuardianInput(ApiModel):
     notify: bool = Field(default=True, description="Governs arrival and departure mail only.")
 
 
+def check_unique_ids(guardians: list[GuardianInput]) -> list[GuardianInput]:
+    ids = [guardian.id for guardian in guardians if guardian.id]
+    if len(set(ids)) < len(ids):
+        raise ValueError("guardians must list each id at most once.")
+    return guardians
+
+
+Guardians = Annotated[list[GuardianInput], AfterValidator(check_unique_ids)]
+
+
 class StudentCreate(ApiModel):
     id: UUID = Field(description="Client-generated. A request with a repeated id changes nothing.")
     name: StudentName
@@ -69,7 +79,7 @@ class StudentCreate(ApiModel):
     notes: Notes = ""
     active: bool = True
     expected_days: ExpectedDays = Field(default_factory=list)
-    guardians: list[GuardianInput] = Field(default_factory=list)
+    guardians: Guardians = Field(default_factory=list)
 
 
 class StudentUpdate(ApiModel):
@@ -82,7 +92,14 @@ class StudentUpdate(ApiModel):
     notes: Notes = OMITTED
     active: bool = OMITTED
     expected_days: ExpectedDays = OMITTED
-    guardians: list[GuardianInput] = OMITTED
+    guardians: Guardians = OMITTED
+
+
+class ExpectedDaysUpdate(ApiModel):
+    student_ids: list[UUID] = Field(min_length=1)
+    expected_days: ExpectedDays = Field(
+        description="Replaces each student's days. An empty list clears them."
+    )
 
 
 class GuardianResponse(ApiModel):

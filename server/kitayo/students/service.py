@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
 from kitayo.core.errors import ConflictError, ErrorCode, NotFoundError
@@ -11,8 +11,15 @@ from kitayo.core.idempotency import claim_request_id
 from kitayo.core.notify import publish_change
 from kitayo.core.text import create_matching_key
 from kitayo.schools.models import School
+from kitayo.students.locks import lock_students
 from kitayo.students.models import Guardian, Student
-from kitayo.students.schemas import ExpectedDay, GuardianInput, StudentCreate, StudentUpdate
+from kitayo.students.schemas import (
+    ExpectedDay,
+    ExpectedDaysUpdate,
+    GuardianInput,
+    StudentCreate,
+    StudentUpdate,
+)
 
 
 def get_student(session: Session, school_id: UUID, student_id: UUID, *, lock: bool = False) -> Student:
@@ -51,21 +58,31 @@ def create_student(session: Session, school_id: UUID, fields: StudentCreate, now
     return True
 
 
-def update_student(session: Session, school_id: UUID, student_id: UUID, update: StudentUpdate) -> None:
+def update_student(session: Session, school_id: UUID, student_id: UUID, fields: StudentUpdate) -> None:
     lock_roster(session, school_id)
     student = get_student(session, school_id, student_id, lock=True)
-    changes = update.model_dump(exclude_unset=True, exclude={"guardians", "expected_days"})
+    changes = fields.model_dump(exclude_unset=True, exclude={"guardians", "expected_days"})
     if changes.keys() & {"name", "student_no"}:
         name, student_no = changes.get("name", student.name), changes.get("student_no", student.student_no)
         _check_identity(session, school_id, student_id, name, student_no)
     for field_name, value in changes.items():
         setattr(student, field_name, value)
-    if "expected_days" in update.model_fields_set:
-        student.expected_days = encode_expected_days(update.expected_days)
-    if "guardians" in update.model_fields_set:
-        _replace_guardians(student, update.guardians)
+    if "expected_days" in fields.model_fields_set:
+        student.expected_days = encode_expected_days(fields.expected_days)
+    if "guardians" in fields.model_fields_set:
+        _replace_guardians(student, fields.guardians)
     session.flush()
     publish_change(session, school_id, "students", [student_id])
+    publish_change(session, school_id, "attendance")
+
+
+def set_expected_days(session: Session, school_id: UUID, fields: ExpectedDaysUpdate) -> None:
+    """Replace the expected days of each of fields.student_ids that exists."""
+    condition = lock_students(session, school_id, fields.student_ids)
+    session.execute(
+        update(Student).where(condition).values(expected_days=encode_expected_days(fields.expected_days))
+    )
+    publish_change(session, school_id, "students", fields.student_ids)
     publish_change(session, school_id, "attendance")
 
 

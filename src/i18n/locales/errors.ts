@@ -52,6 +52,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
 
     // Attendance
     duplicate_event: 'すでに記録されています',
+    student_not_late: 'この生徒はすでに入室したか、現在は来る予定がありません。',
     time_in_future: '日時が未来になっています。端末の時計を確認してください。',
 
     // Datasets
@@ -109,6 +110,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
 
     // Attendance
     duplicate_event: 'Already recorded',
+    student_not_late: "This student has arrived or isn't expected now.",
     time_in_future: "The time is in the future. Check the device's clock.",
 
     // Datasets

@@ -115,6 +115,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("school_id", "code", name=op.f("pk_alerts")),
     )
     op.create_table(
+        "kiosk_contacts",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_kiosk_contacts_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", name=op.f("pk_kiosk_contacts")),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -168,6 +177,18 @@ def upgrade() -> None:
             ["school_id"], ["schools.id"], name=op.f("fk_processed_requests_school_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("school_id", "id", name=op.f("pk_processed_requests")),
+    )
+    op.create_table(
+        "promotions",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("promoted_count", sa.Integer(), nullable=False),
+        sa.Column("deactivated_count", sa.Integer(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_promotions_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "id", name=op.f("pk_promotions")),
     )
     op.create_table(
         "schedule_items",
@@ -261,6 +282,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("in_use"),
     )
     op.create_table(
+        "absences",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_absences_school_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_absences_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "day", "student_id", name=op.f("pk_absences")),
+    )
+    op.create_index(op.f("ix_absences_student_id"), "absences", ["student_id"], unique=False)
+    op.create_table(
         "attendance_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),
@@ -283,7 +318,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_events")),
     )
     op.create_index(
-        op.f("ix_attendance_events_school_id_at"), "attendance_events", ["school_id", "at"], unique=False
+        op.f("ix_attendance_events_school_id_at_id"),
+        "attendance_events",
+        ["school_id", "at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_attendance_events_student_id_at_id"),
@@ -410,9 +448,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_guardians")),
     )
     op.create_index(
+        "ix_guardians_bounced",
+        "guardians",
+        ["student_id"],
+        unique=False,
+        postgresql_where=sa.text("bounced_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_guardians_lower_email", "guardians", [sa.literal_column("lower(email)")], unique=False
     )
     op.create_index(op.f("ix_guardians_student_id"), "guardians", ["student_id"], unique=False)
+    op.create_table(
+        "late_notices",
+        sa.Column("guardians_mailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_late_notices_school_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_late_notices_student_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "day", "student_id", name=op.f("pk_late_notices")),
+    )
+    op.create_index(op.f("ix_late_notices_student_id"), "late_notices", ["student_id"], unique=False)
     op.create_table(
         "point_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -459,8 +519,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_point_entries_school_id_at"), table_name="point_entries")
     op.drop_table("point_entries")
+    op.drop_index(op.f("ix_late_notices_student_id"), table_name="late_notices")
+    op.drop_table("late_notices")
     op.drop_index(op.f("ix_guardians_student_id"), table_name="guardians")
     op.drop_index("ix_guardians_lower_email", table_name="guardians")
+    op.drop_index(
+        "ix_guardians_bounced", table_name="guardians", postgresql_where=sa.text("bounced_at IS NOT NULL")
+    )
     op.drop_table("guardians")
     op.drop_index(
         "ix_deliveries_unsent", table_name="deliveries", postgresql_where=sa.text("status <> 'sent'")
@@ -486,8 +551,10 @@ def downgrade() -> None:
     )
     op.drop_table("deliveries")
     op.drop_index(op.f("ix_attendance_events_student_id_at_id"), table_name="attendance_events")
-    op.drop_index(op.f("ix_attendance_events_school_id_at"), table_name="attendance_events")
+    op.drop_index(op.f("ix_attendance_events_school_id_at_id"), table_name="attendance_events")
     op.drop_table("attendance_events")
+    op.drop_index(op.f("ix_absences_student_id"), table_name="absences")
+    op.drop_table("absences")
     op.drop_index("uq_templates_in_use", table_name="templates", postgresql_where=sa.text("in_use"))
     op.drop_index(op.f("ix_templates_school_id"), table_name="templates")
     op.drop_table("templates")
@@ -496,11 +563,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schedule_items_series_id"), table_name="schedule_items")
     op.drop_index(op.f("ix_schedule_items_school_id_end"), table_name="schedule_items")
     op.drop_table("schedule_items")
+    op.drop_table("promotions")
     op.drop_table("processed_requests")
     op.drop_index(op.f("ix_messages_school_id_kind_created_at_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_school_id_created_at_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_event_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_table("kiosk_contacts")
     op.drop_table("alerts")
     op.drop_table("schools")
     op.drop_table("verification_codes")

@@ -1,0 +1,56 @@
+import json
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+
+from kitayo.core.notify import CHANGE_CHANNEL, NotificationListener, publish_change
+from tests.support import wait_until
+
+
+@pytest.fixture
+def connections():
+    return []
+
+
+@pytest.fixture
+def changes(database_url, connections):
+    changes = []
+    listener = NotificationListener(database_url)
+    listener.subscribe(
+        CHANGE_CHANNEL, lambda payload: changes.append(json.loads(payload)), lambda: connections.append(True)
+    )
+    with listener:
+        wait_until(lambda: connections)
+        yield changes
+
+
+def test_only_committed_change_is_delivered(session, changes):
+    publish_change(session, uuid4(), "points")
+    session.rollback()
+    publish_change(session, uuid4(), "schedule")
+    session.commit()
+
+    assert wait_until(lambda: changes)[0]["topic"] == "schedule"
+
+
+def test_change_with_many_ids_is_sent_without_ids(session, changes):
+    publish_change(session, uuid4(), "students", [uuid4() for _ in range(1000)])
+    session.commit()
+
+    assert wait_until(lambda: changes)[0]["ids"] is None
+
+
+def test_listener_reconnects_after_losing_its_connection(session, changes, connections):
+    session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
+        )
+    )
+    wait_until(lambda: len(connections) == 2)
+
+    publish_change(session, uuid4(), "school")
+    session.commit()
+
+    assert wait_until(lambda: changes)[0]["topic"] == "school"
