@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from dev.demo.attendance import seed_attendance
+from dev.demo.mail import seed_mail
 from dev.demo.points import seed_points
 from dev.demo.schedule import seed_schedule
 from dev.demo.students import seed_students
@@ -34,6 +35,7 @@ SEED_FUNCTIONS = (
     seed_schedule,
     seed_attendance,
     seed_points,
+    seed_mail,
 )
 
 

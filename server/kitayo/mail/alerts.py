@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from kitayo.core.notify import publish_notification
 from kitayo.mail.audience import Recipient
-from kitayo.mail.enqueue import enqueue_message
+from kitayo.mail.enqueue import build_message, enqueue_message
 from kitayo.mail.models import Alert, AlertCode, MessageKind
 from kitayo.mail.placeholders import AddressedStudent
 from kitayo.mail.texts import TEXTS
@@ -60,9 +60,8 @@ def alert_late_students(session: Session, school: School, students: Sequence[Stu
     names = [student.name for student in students]
     record_alert(session, school.id, AlertCode.STUDENT_LATE, names, now, count=len(students))
     operator = Recipient(school.owner.email, school.name, students=addressed)
-    enqueue_message(
-        session, school, MessageKind.ALERT, TEXTS[school.language].late_students, [operator], now=now
-    )
+    rows = build_message(school, MessageKind.ALERT, TEXTS[school.language].late_students, [operator], now=now)
+    enqueue_message(session, rows)
 
 
 def list_pending_alerts(session: Session, school_id: UUID) -> Sequence[Alert]:

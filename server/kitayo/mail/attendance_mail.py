@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from kitayo.core.database import is_any_of
 from kitayo.mail.audience import select_recipients
 from kitayo.mail.deliveries import cancel_messages
-from kitayo.mail.enqueue import enqueue_message
+from kitayo.mail.enqueue import build_message, enqueue_message
 from kitayo.mail.models import (
     ATTENDANCE_KINDS,
     Delivery,
@@ -53,7 +53,8 @@ def enqueue_attendance_mail(
         condition &= Guardian.id.not_in(skipped_guardian_ids)
     if recipients := select_recipients(session, school.id, condition).recipients:
         text = get_text_in_use(session, school, TemplateCategory(kind.value))
-        enqueue_message(session, school, kind, text, recipients, now=now, event_id=event_id, event_at=at)
+        rows = build_message(school, kind, text, recipients, now=now, event_id=event_id, event_at=at)
+        enqueue_message(session, rows)
 
 
 def get_event_mail_statuses(
@@ -115,8 +116,7 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
     if recipients:
         texts = TEXTS[school.language]
         text = texts.arrival_correction if message.kind == MessageKind.ARRIVAL else texts.departure_correction
-        enqueue_message(
-            session,
+        rows = build_message(
             school,
             MessageKind.CORRECTION,
             text,
@@ -125,6 +125,7 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
             event_id=event_id,
             event_at=latest_delivery.occurred_at,
         )
+        enqueue_message(session, rows)
     return len(recipients)
 
 

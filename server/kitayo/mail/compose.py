@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from kitayo.core.errors import ErrorCode, InvalidInputError
 from kitayo.core.idempotency import claim_request_id
 from kitayo.mail.audience import collect_students, resolve_audience
-from kitayo.mail.enqueue import enqueue_message
+from kitayo.mail.enqueue import build_message, enqueue_message
 from kitayo.mail.models import MessageKind
 from kitayo.mail.placeholders import find_unknown_placeholders, render_mail
 from kitayo.mail.schemas import (
@@ -59,9 +59,8 @@ def create_message(session: Session, school: School, fields: MessageCreate, now:
     if not recipients:
         raise InvalidInputError(ErrorCode.NO_RECIPIENTS, "audience contains no address.", field="audience")
     text = MailText(fields.subject, fields.body)
-    enqueue_message(
-        session, school, MessageKind(fields.kind), text, recipients, now=now, message_id=fields.id
-    )
+    rows = build_message(school, MessageKind(fields.kind), text, recipients, now=now, message_id=fields.id)
+    enqueue_message(session, rows)
     return True
 
 
@@ -72,5 +71,6 @@ def create_test_message(session: Session, school: School, fields: AddressCheckCr
     audience = GuardiansAudience(type="guardians", guardian_ids=[fields.guardian_id])
     recipients = resolve_audience(session, school.id, audience).recipients
     text = TEXTS[school.language].test
-    enqueue_message(session, school, MessageKind.TEST, text, recipients, now=now, message_id=fields.id)
+    rows = build_message(school, MessageKind.TEST, text, recipients, now=now, message_id=fields.id)
+    enqueue_message(session, rows)
     return True

@@ -1,6 +1,8 @@
 """Stores a message with one rendered delivery per recipient, and wakes the workers on commit."""
 
+from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import insert
@@ -17,8 +19,15 @@ QUEUE_CHANNEL = "kitayo_mail_queue"
 MAX_INDIVIDUAL_RECIPIENT_COUNT = 5
 
 
-def enqueue_message(
-    session: Session,
+@dataclass(frozen=True)
+class MessageRows:
+    """The column values of a new message and its deliveries."""
+
+    message: dict[str, Any]
+    deliveries: list[dict[str, Any]]
+
+
+def build_message(
     school: School,
     kind: MessageKind,
     text: MailText,
@@ -28,8 +37,8 @@ def enqueue_message(
     message_id: UUID | None = None,
     event_id: UUID | None = None,
     event_at: datetime | None = None,
-) -> None:
-    """Queue `text` for `recipients`, which must not be empty. {time} is `event_at`, or else `now`."""
+) -> MessageRows:
+    """Render `text` for `recipients`, which must not be empty. {time} is `event_at`, or else `now`."""
     message_id = message_id or uuid4()
     occurred_at = event_at or now
     students = collect_students(recipients)
@@ -66,10 +75,14 @@ def enqueue_message(
         }
         for position, recipient in enumerate(recipients)
     ]
+    return MessageRows(message_row, delivery_rows)
+
+
+def enqueue_message(session: Session, rows: MessageRows) -> None:
     connection = session.connection()
-    connection.execute(insert(Message), message_row)
-    connection.execute(insert(Delivery), delivery_rows)
-    publish_queued_mail(session, school.id)
+    connection.execute(insert(Message), rows.message)
+    connection.execute(insert(Delivery), rows.deliveries)
+    publish_queued_mail(session, rows.message["school_id"])
 
 
 def publish_queued_mail(session: Session, school_id: UUID) -> None:
