@@ -6,6 +6,8 @@ import { SyncBanner } from '../components/common/SyncBanner';
 import { ScreenBannerContext } from '../components/ui';
 import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
+import { MessageDetailScreen } from '../screens/mail/outbox/MessageDetailScreen';
+import { TemplateEditScreen } from '../screens/mail/templates/TemplateEditScreen';
 import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudentDetailScreen } from '../screens/students/StudentDetailScreen';
@@ -24,6 +26,8 @@ export function StaffNavigator(): ReactElement {
       <ScreenBannerContext value={<SyncBanner />}>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="MessageDetail" component={MessageDetailScreen} />
+          <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
           <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
           <Stack.Screen name="StudentEdit" component={StudentEditScreen} />
           <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />

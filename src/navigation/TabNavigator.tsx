@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { MailScreen } from '../screens/mail/MailScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { screenOptions } from './options';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Students" component={StudentsScreen} />
+      <Tab.Screen name="Mail" component={MailScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

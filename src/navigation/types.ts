@@ -17,6 +17,9 @@ export type TabParamList = {
 export type StaffStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
+  MessageDetail: { messageId: string };
+  TemplateEdit: { templateId?: string };
+
   StudentDetail: { studentId: string };
   StudentEdit: { studentId?: string } | undefined;
 

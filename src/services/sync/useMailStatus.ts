@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { apiClient } from '../api/client';
+import { fetchMailStatus } from '../api/messages';
+import type { MailStatus } from '../api/schema';
 
-async function fetchMailStatus(): Promise<{ failedCount: number }> {
-  return (await apiClient.get<{ failedCount: number }>('/messages/status')).data;
+export function useMailStatus(): MailStatus | undefined {
+  return useQuery({ queryKey: ['messages', 'status'], queryFn: fetchMailStatus }).data;
 }
 
 /** Returns the number of failed or bounced mails that need staff. */
 export function useMailBadgeCount(): number {
-  return useQuery({ queryKey: ['messages', 'status'], queryFn: fetchMailStatus }).data?.failedCount ?? 0;
+  return useMailStatus()?.failedCount ?? 0;
 }

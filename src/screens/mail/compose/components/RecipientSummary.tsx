@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, Text } from '../../../../components/ui';
+import type { Draft } from '../draft';
+import { usePreview } from '../usePreview';
+
+export function RecipientSummary({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation('mail');
+  // The count does not depend on the text, so typing causes no request.
+  const { data, isError } = usePreview({ ...draft, subject: '', body: '' });
+
+  function renderCounts(): ReactElement {
+    if (isError) return <Text muted>{t('countUnavailable')}</Text>;
+    if (!data) return <Skeleton width={120} />;
+    if (data.recipientCount === 0) return <Text muted>{t('noRecipients')}</Text>;
+    return (
+      <>
+        <Text variant="label">{t('recipientCount', { count: data.recipientCount })}</Text>
+        <Text variant="caption" muted>
+          {t('studentCount', { count: data.studentCount })}
+        </Text>
+      </>
+    );
+  }
+
+  return <View style={styles.summary}>{renderCounts()}</View>;
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1 } });

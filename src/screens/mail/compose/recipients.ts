@@ -1,0 +1,38 @@
+import type { StudentResponse } from '../../../services/api/schema';
+import { normalizeForSearch } from '../../../utils/kana';
+import { searchStudents } from '../../../utils/studentSearch';
+
+export interface ChosenRecipient {
+  studentId: string;
+  /** The student's name, followed by the chosen guardians when only some of them are. */
+  label: string;
+  guardianIds: string[];
+}
+
+export function listChosenRecipients(students: StudentResponse[], guardianIds: string[]): ChosenRecipient[] {
+  const chosenIds = new Set(guardianIds);
+  return students.flatMap(({ id, name, guardians }) => {
+    const chosen = guardians.filter((guardian) => chosenIds.has(guardian.id));
+    if (chosen.length === 0) return [];
+    const guardianNames = chosen.map((guardian) => guardian.name || guardian.email).join(', ');
+    const label = chosen.length === guardians.length ? name : `${name} (${guardianNames})`;
+    return { studentId: id, label, guardianIds: chosen.map((guardian) => guardian.id) };
+  });
+}
+
+/** Removes `toggledIds` if all of them are chosen, and adds them otherwise. */
+export function toggleGuardians(chosenIds: string[], toggledIds: string[]): string[] {
+  const otherIds = chosenIds.filter((id) => !toggledIds.includes(id));
+  return toggledIds.every((id) => chosenIds.includes(id)) ? otherIds : [...otherIds, ...toggledIds];
+}
+
+/** Returns the students who match `query` themselves or through a guardian's name or address. */
+export function searchRecipients(students: StudentResponse[], query: string): StudentResponse[] {
+  const matches = new Set(searchStudents(students, query));
+  const text = normalizeForSearch(query);
+  return students.filter(
+    (student) =>
+      matches.has(student) ||
+      student.guardians.some(({ name, email }) => normalizeForSearch(name + email).includes(text)),
+  );
+}

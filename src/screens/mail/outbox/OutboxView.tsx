@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, ErrorState, SectionTitle, SkeletonList, SplitView } from '../../../components/ui';
+import { useDates } from '../../../hooks/useDates';
+import { useLayout } from '../../../hooks/useLayout';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useToday } from '../../../hooks/useToday';
+import { getErrorMessage } from '../../../services/api/errorMessages';
+import { fetchMessages, type MessageFilter } from '../../../services/api/messages';
+import type { MessageResponse } from '../../../services/api/schema';
+import { spacing } from '../../../styles/theme';
+import { MessageCard } from './components/MessageCard';
+import { MessageDetail } from './components/MessageDetail';
+import { OutboxFilters } from './components/OutboxFilters';
+import { UnsentMail } from './components/UnsentMail';
+
+const NO_FILTER: MessageFilter = { status: null, kind: null };
+
+export function OutboxView({ onCompose }: { onCompose: () => void }): ReactElement {
+  const { t } = useTranslation('outbox');
+  const { isTablet } = useLayout();
+  const navigation = useNavigation();
+  const { toDateKey, formatDateKey } = useDates();
+  const today = useToday();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [selectedId, setSelectedId] = useState<string>();
+  const messages = usePagedQuery(['messages', 'list', filter], (cursor) => fetchMessages(filter, cursor));
+  const detailId = selectedId ?? messages.items[0]?.id;
+
+  function renderMessage(message: MessageResponse, previous: MessageResponse | undefined): ReactElement {
+    const dateKey = toDateKey(message.createdAt);
+    const isFirstOfDay = !previous || toDateKey(previous.createdAt) !== dateKey;
+    return (
+      <View style={styles.row}>
+        {isFirstOfDay && (
+          <SectionTitle muted title={dateKey === today ? t('today') : formatDateKey(dateKey)} />
+        )}
+        <MessageCard
+          message={message}
+          selected={isTablet && message.id === detailId}
+          onPress={() =>
+            isTablet
+              ? setSelectedId(message.id)
+              : navigation.navigate('MessageDetail', { messageId: message.id })
+          }
+        />
+      </View>
+    );
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (messages.error)
+      return <ErrorState compact message={getErrorMessage(messages.error)} onRetry={messages.refetch} />;
+    if (messages.isPending) return <SkeletonList />;
+    if (filter.status ?? filter.kind) {
+      const action = { label: t('clearFilters'), onPress: () => setFilter(NO_FILTER) };
+      return <EmptyState compact icon="filter" title={t('noMatches', { ns: 'common' })} action={action} />;
+    }
+    const action = { label: t('compose'), onPress: onCompose };
+    return <EmptyState icon="inbox" title={t('emptyTitle')} message={t('emptyMessage')} action={action} />;
+  }
+
+  const list = (
+    <>
+      <OutboxFilters filter={filter} onChange={setFilter} />
+      <FlashList
+        {...messages.listProps}
+        data={messages.items}
+        extraData={detailId}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item, index }) => renderMessage(item, messages.items[index - 1])}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<UnsentMail />}
+        ListEmptyComponent={renderEmptyList()}
+      />
+    </>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={
+        detailId ? (
+          <MessageDetail key={detailId} messageId={detailId} />
+        ) : (
+          <EmptyState icon="envelope-open-text" tone="neutral" title={t('selectMessage')} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  row: { gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,25 @@
+import type { IconName } from '../../../components/ui';
+import type { DeliveryStatus, MessageKind } from '../../../services/api/schema';
+import type { Tone } from '../../../styles/theme';
+
+export const STATUS_TONES: Record<DeliveryStatus, Tone> = {
+  queued: 'primary',
+  failed: 'warning',
+  bounced: 'danger',
+  sent: 'success',
+  cancelled: 'neutral',
+};
+
+export const KIND_AVATARS: Record<MessageKind, { icon: IconName; tone: Tone }> = {
+  arrival: { icon: 'sign-in-alt', tone: 'success' },
+  departure: { icon: 'sign-out-alt', tone: 'primary' },
+  broadcast: { icon: 'bullhorn', tone: 'primary' },
+  praise: { icon: 'heart', tone: 'warning' },
+  test: { icon: 'paper-plane', tone: 'neutral' },
+  correction: { icon: 'undo', tone: 'neutral' },
+  alert: { icon: 'bell', tone: 'warning' },
+};
+
+export const DELIVERY_STATUSES = Object.keys(STATUS_TONES) as DeliveryStatus[];
+
+export const MESSAGE_KINDS = Object.keys(KIND_AVATARS) as MessageKind[];
