@@ -25,7 +25,7 @@ test('changes to the address and the schedule appear without a touch', async ({ 
   await account.send('PATCH', '/school', { prefecture: '大阪府' });
   await createOngoingItem(account, 'Mock exam');
 
-  await expect(getPanel(app, 'Today in Osaka')).toContainText(/High\d+°Low\d+°.*Chance of rain\d+%/);
+  await expect(getPanel(app, 'Today in Osaka')).toContainText(/High\d+°CLow\d+°C.*Chance of rain\d+%/);
   await expect(getPanel(app, "Today's schedule")).toContainText('Mock exam');
 });
 

@@ -31,7 +31,7 @@ export function describeWeather(code: string, language: Language): Weather {
   return { text: entry[language], icon, colorKey: COLOR_KEYS_BY_ICON[icon] };
 }
 
-const MISSING_VALUE = '–';
+export const MISSING_VALUE = '–';
 
 export function formatTemperature(degrees: number | null): string {
   return degrees === null ? MISSING_VALUE : `${degrees}°`;

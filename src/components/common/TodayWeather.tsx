@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLanguage } from '../../i18n';
 import type { ForecastDay } from '../../services/api/schema';
 import { signageColors, spacing, weatherColors } from '../../styles/theme';
-import { describeWeather, formatRainPct, formatTemperature } from '../../utils/weather';
+import { describeWeather, formatRainPct, MISSING_VALUE } from '../../utils/weather';
 import { Icon } from '../ui';
 import { ScaledText, useDisplayScale } from './ScaledText';
 
@@ -24,13 +24,13 @@ export function TodayWeather({ day, accessory }: TodayWeatherProps): ReactElemen
   const weather = describeWeather(day.code, getLanguage());
   return (
     <View style={styles.container}>
-      <View style={[styles.row, styles.summary, { gap: spacing.xxl * scale }]}>
+      <View style={[styles.row, styles.summary, { gap: spacing.xl * scale }]}>
         <Icon name={weather.icon} size={96 * scale} color={palette[weather.colorKey]} />
         <View style={styles.details}>
           <ScaledText size={24} bold numberOfLines={2}>
             {weather.text}
           </ScaledText>
-          <View style={[styles.temperatures, { columnGap: spacing.xl * scale }]}>
+          <View style={[styles.temperatures, { columnGap: spacing.lg * scale }]}>
             <Temperature label={t('weather.high')} degrees={day.high} color={palette.high} />
             <Temperature label={t('weather.low')} degrees={day.low} color={palette.low} />
           </View>
@@ -61,8 +61,13 @@ function Temperature({ label, degrees, color }: TemperatureProps): ReactElement 
         {label}
       </ScaledText>
       <ScaledText size={54} lineHeightRatio={1.2} bold color={color}>
-        {formatTemperature(degrees)}
+        {degrees ?? MISSING_VALUE}
       </ScaledText>
+      {degrees !== null && (
+        <ScaledText size={24} bold color={color}>
+          °C
+        </ScaledText>
+      )}
     </View>
   );
 }
@@ -71,8 +76,8 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
-  summary: { flexGrow: 1 },
+  summary: { flexGrow: 1, paddingTop: spacing.sm },
   details: { flex: 1 },
   temperatures: { flexDirection: 'row', flexWrap: 'wrap' },
-  temperature: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  temperature: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
 });

@@ -4,7 +4,7 @@ export const inquiry = defineLocale({
   ja: {
     title: 'お問い合わせ',
     introduction:
-      'ご質問やご要望、不具合のご報告をお寄せください。メールアプリで内容を確認してから送信できます。',
+      'ご質問やご要望、不具合をお知らせください。送信の前にメールアプリで確認できます。',
     category: '種類',
     categories: { question: '質問', opinion: 'ご意見', request: 'ご要望', fault: '不具合', other: 'その他' },
     message: '内容',

@@ -59,7 +59,13 @@ export function PanelSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: spacing.xs, borderRadius: radius.tile, backgroundColor: signageColors.panel },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs,
+    borderRadius: radius.tile,
+    backgroundColor: signageColors.panel,
+  },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

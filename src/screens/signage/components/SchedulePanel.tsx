@@ -15,7 +15,8 @@ import { Panel, PanelMessage, PanelSkeleton } from './Panel';
 import { SCHEDULE_ROW_HEIGHT, ScheduleRow } from './ScheduleRow';
 
 const PAGE_DURATION_MS = 10 * SECOND_MS;
-const MIN_ROW_COUNT = 4;
+/** The rows per page where the panel's height is not set by the screen's, as on a phone. */
+const DEFAULT_ROW_COUNT = 4;
 
 interface SchedulePanelProps {
   title: string;
@@ -29,7 +30,7 @@ export function SchedulePanel({ title, date, query }: SchedulePanelProps): React
   const { timeZone } = useDates();
   const rowHeight = SCHEDULE_ROW_HEIGHT * useDisplayScale();
   const now = useNow(PAGE_DURATION_MS);
-  const [listHeight, setListHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(DEFAULT_ROW_COUNT * rowHeight);
 
   const schedule = query.data;
   if (!schedule || date < schedule.from || date > schedule.to) {
@@ -47,13 +48,15 @@ export function SchedulePanel({ title, date, query }: SchedulePanelProps): React
   }
 
   const wallClock = toWallClock(toZonedWallClock(now, timeZone));
-  const pages = paginateItems(items, Math.max(MIN_ROW_COUNT, Math.floor(listHeight / rowHeight)), wallClock);
+  // The added point compensates for a height that the layout rounded down to whole pixels.
+  const rowCount = Math.max(1, Math.floor((listHeight + 1) / rowHeight));
+  const pages = paginateItems(items, rowCount, wallClock);
   const pageIndex = (now / PAGE_DURATION_MS) % pages.length;
   return (
     <Panel title={title} caption={pages.length > 1 ? `${pageIndex + 1} / ${pages.length}` : undefined}>
       <View
         onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
-        style={[styles.list, { minHeight: Math.min(items.length, MIN_ROW_COUNT) * rowHeight }]}
+        style={[styles.list, { height: Math.min(items.length, DEFAULT_ROW_COUNT) * rowHeight }]}
       >
         {/* The rows are outside the layout flow, so that their count cannot change the measured height. */}
         <View role="list" style={StyleSheet.absoluteFill}>
@@ -67,5 +70,5 @@ export function SchedulePanel({ title, date, query }: SchedulePanelProps): React
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
+  list: { flexGrow: 1, flexShrink: 1 },
 });
