@@ -24,6 +24,7 @@ from kitayo.core.middleware import register_middleware
 from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
+from kitayo.datasets.router import router as datasets_router
 from kitayo.mail.background import register_mail_jobs
 from kitayo.mail.router import router as mail_router
 from kitayo.mail.template_router import router as templates_router
@@ -56,6 +57,7 @@ ROUTERS = (
     promotion_router,
     weather_router,
     news_router,
+    datasets_router,
 )
 
 

@@ -56,6 +56,11 @@ class ErrorCode(StrEnum):
     STUDENT_NOT_LATE = "student_not_late"
 
     # Datasets
+    CSV_EMPTY = "csv_empty"
+    CSV_IS_WORKBOOK = "csv_is_workbook"
+    CSV_ENCODING_UNSUPPORTED = "csv_encoding_unsupported"
+    CSV_MALFORMED = "csv_malformed"
+    CSV_COLUMN_MISSING = "csv_column_missing"
 
     # Weather and news
     FEED_UNAVAILABLE = "feed_unavailable"

@@ -15,6 +15,10 @@ VOWEL_BY_KANA = {kana: vowel for vowel, row in KANA_BY_VOWEL.items() for kana in
 LONG_VOWEL_MARK = "ー"
 
 
+def convert_to_hiragana(text: str) -> str:
+    return text.translate(KATAKANA_TO_HIRAGANA)
+
+
 def create_matching_key(text: str) -> str:
     """Return a key that ignores character width, letter case, kana type and whitespace."""
     return "".join(unicodedata.normalize("NFKC", text).casefold().translate(KATAKANA_TO_HIRAGANA).split())

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 from kitayo.core.addresses import EmailAddress
 from kitayo.core.schemas import OMITTED, ApiModel, BlankAsNone, ItemList, Text
+from kitayo.core.text import convert_to_hiragana
 from kitayo.students.models import EventType
 
 MAX_NAME_LENGTH = 100
@@ -34,7 +35,9 @@ def check_unique_weekdays(days: list[ExpectedDay]) -> list[ExpectedDay]:
 
 NormalizedWidth = BeforeValidator(normalize_width)
 StudentName = Annotated[Text, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
-Reading = Annotated[Text, Field(max_length=MAX_NAME_LENGTH), NormalizedWidth]
+Reading = Annotated[
+    Text, Field(max_length=MAX_NAME_LENGTH), NormalizedWidth, AfterValidator(convert_to_hiragana)
+]
 StudentNo = Annotated[
     Annotated[Text, Field(max_length=MAX_STUDENT_NO_LENGTH)] | None, BlankAsNone, NormalizedWidth
 ]

@@ -56,6 +56,13 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     time_in_future: '日時が未来になっています。端末の時計を確認してください。',
 
     // Datasets
+    csv_empty: 'ファイルが空です。1行目に見出し、2行目からデータを入れてください。',
+    csv_is_workbook:
+      'Excelのブックは取り込めません。Excelの「名前を付けて保存」で、ファイルの種類を「CSV UTF-8」にして保存し直してください。',
+    csv_encoding_unsupported:
+      '文字を読み取れません。ファイルの種類を「CSV UTF-8」にして保存し直してください。',
+    csv_malformed: '引用符（"）の対応が崩れているため、CSVとして読み取れません。',
+    csv_column_missing: '必要な列が選ばれていません。',
 
     // Weather and news
     feed_unavailable: '最新の情報を取得できませんでした。',
@@ -114,6 +121,12 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     time_in_future: "The time is in the future. Check the device's clock.",
 
     // Datasets
+    csv_empty: 'The file is empty. Put the headings in the first row and the data below them.',
+    csv_is_workbook:
+      'This is an Excel workbook. In Excel, choose Save As and the file type "CSV UTF-8", then pick that file.',
+    csv_encoding_unsupported: 'The text can\'t be read. Save the file again with the file type "CSV UTF-8".',
+    csv_malformed: "The file can't be read as CSV, because a quotation mark is unmatched.",
+    csv_column_missing: 'A required column has not been chosen.',
 
     // Weather and news
     feed_unavailable: "The latest information couldn't be fetched.",
