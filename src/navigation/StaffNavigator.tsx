@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 
 import { SyncBanner } from '../components/common/SyncBanner';
 import { ScreenBannerContext } from '../components/ui';
+import { DataScreen } from '../screens/data/DataScreen';
+import { ImportScreen } from '../screens/data/ImportScreen';
 import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { MessageDetailScreen } from '../screens/mail/outbox/MessageDetailScreen';
@@ -30,6 +32,8 @@ export function StaffNavigator(): ReactElement {
           <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
           <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
           <Stack.Screen name="StudentEdit" component={StudentEditScreen} />
+          <Stack.Screen name="Data" component={DataScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />
           <Stack.Screen name="Article" component={ArticleScreen} />
           <Stack.Screen name="Inquiry" component={InquiryScreen} />

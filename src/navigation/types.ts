@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Dataset } from '../services/api/schema';
+
 export type TabParamList = {
   Mail:
     | {
@@ -24,7 +26,7 @@ export type StaffStackParamList = {
   StudentEdit: { studentId?: string } | undefined;
 
   Data: undefined;
-  Import: { dataset: 'students' | 'contacts' | 'schedule' | 'points' | 'attendance' };
+  Import: { dataset: Dataset };
 
   WeatherNews: undefined;
   Article: { url: string; title: string };

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from kitayo.attendance.models import AttendanceEvent, EventSource
 from kitayo.attendance.presence import recompute_presence
-from kitayo.attendance.service import MAX_DEVICE_CLOCK_LEAD
+from kitayo.core.device_time import MAX_DEVICE_CLOCK_LEAD
 from kitayo.datasets.dates import parse_date
 from kitayo.datasets.definition import DatasetDefinition, ExportRows
 from kitayo.datasets.export_queries import STUDENT_ORDER, stream_rows

@@ -1,6 +1,10 @@
 // Each export is one namespace, named as in useTranslation('<namespace>').
 export { auth } from './auth';
 export { common } from './common';
+export { csvFields } from './csvFields';
+export { csvImport } from './csvImport';
+export { data } from './data';
+export { rowErrors } from './rowErrors';
 export { errors } from './errors';
 export { feeds } from './feeds';
 export { inquiry } from './inquiry';
