@@ -4,8 +4,10 @@ import threading
 import time
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from pathlib import Path
 from uuid import uuid4
 
+SERVER_DIRECTORY = Path(__file__).parents[1]
 PASSWORD = "correct-horse-battery"
 PIN = "1234"
 WAIT_TIMEOUT_SECONDS = 60

@@ -1,13 +1,10 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
-from tests.support import PASSWORD
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from tests.support import PASSWORD, SERVER_DIRECTORY
 
 
 @pytest.fixture
