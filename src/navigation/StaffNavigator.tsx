@@ -10,6 +10,7 @@ import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { MessageDetailScreen } from '../screens/mail/outbox/MessageDetailScreen';
 import { TemplateEditScreen } from '../screens/mail/templates/TemplateEditScreen';
+import { ScheduleItemEditScreen } from '../screens/schedule/ScheduleItemEditScreen';
 import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudentDetailScreen } from '../screens/students/StudentDetailScreen';
@@ -37,6 +38,7 @@ export function StaffNavigator(): ReactElement {
           <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />
           <Stack.Screen name="Article" component={ArticleScreen} />
           <Stack.Screen name="Inquiry" component={InquiryScreen} />
+          <Stack.Screen name="ScheduleItemEdit" component={ScheduleItemEditScreen} />
           <Stack.Screen name="UnsentEntries" component={UnsentEntriesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SchoolProfile" component={SchoolProfileScreen} />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MailScreen } from '../screens/mail/MailScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { screenOptions } from './options';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Students" component={StudentsScreen} />
       <Tab.Screen name="Mail" component={MailScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Schedule" component={ScheduleScreen} />
     </Tab.Navigator>
   );
 }

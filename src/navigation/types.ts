@@ -3,6 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Dataset } from '../services/api/schema';
+import type { ScheduleItemResponse } from '../services/api/schema';
+import type { WallClock } from '../utils/calendarDates';
 
 export type TabParamList = {
   Mail:
@@ -24,6 +26,8 @@ export type StaffStackParamList = {
 
   StudentDetail: { studentId: string };
   StudentEdit: { studentId?: string } | undefined;
+
+  ScheduleItemEdit: { item: ScheduleItemResponse } | { item?: undefined; start: WallClock };
 
   Data: undefined;
   Import: { dataset: Dataset };

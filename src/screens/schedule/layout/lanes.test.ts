@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shiftByDays } from '../../../utils/calendarDates';
 import { assignLanes, coversDay, limitLanes } from './lanes';

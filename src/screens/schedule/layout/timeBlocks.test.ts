@@ -1,4 +1,4 @@
-import { getTimeBlocks } from './timeBlocks';
+import { getFirstVisibleMinute, getTimeBlocks } from './timeBlocks';
 
 function getMinuteRanges(start: string, end: string, date: string) {
   return getTimeBlocks([{ start, end, allDay: false }], date).map((block) => [
@@ -20,4 +20,12 @@ test('an item without duration at the end of the day gets a minimum block inside
 
 test('an item of 24 hours has no block', () => {
   expect(getMinuteRanges('2027-01-12T09:00', '2027-01-13T09:00', '2027-01-12')).toEqual([]);
+});
+
+test.each([
+  ['half an hour before the first block', [16, 18, 19], 15.5],
+  ['past one morning block, to the evening lessons', [8, 17, 18, 19], 15],
+])('the grid scrolls to %s', (_, startHours, expectedHour) => {
+  const blocks = startHours.map((hour) => ({ startMinute: hour * 60, endMinute: hour * 60 + 60 }));
+  expect(getFirstVisibleMinute(blocks, 5 * 60)).toBe(expectedHour * 60);
 });

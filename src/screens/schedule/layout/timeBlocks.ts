@@ -8,7 +8,11 @@ import { getItemsOnDate, type ItemTimes } from '../../../utils/scheduleItems';
 import { assignColumns, type ColumnPosition, type MinuteInterval } from './columns';
 
 /** Shorter items are drawn this long, so that their title is legible and they can be tapped. */
-export const MIN_BLOCK_MINUTES = 30;
+const MIN_BLOCK_MINUTES = 30;
+const SCROLL_MARGIN_MINUTES = 30;
+const DEFAULT_FIRST_MINUTE = 12 * 60;
+/** The median start is scrolled to no lower than this fraction of the viewport. */
+const MEDIAN_POSITION = 0.6;
 
 export type TimeBlock<T> = MinuteInterval & ColumnPosition & { item: T };
 
@@ -29,4 +33,16 @@ export function getTimeBlocks<T extends ItemTimes>(items: readonly T[], date: Ca
       return { item, startMinute, endMinute: Math.max(itemEndMinute, startMinute + MIN_BLOCK_MINUTES) };
     });
   return assignColumns(intervals);
+}
+
+/** Returns the minute to scroll to: just before the first block, or later if most blocks would be out of view. */
+export function getFirstVisibleMinute(blocks: readonly MinuteInterval[], visibleMinuteCount: number): number {
+  const startMinutes = blocks.map((block) => block.startMinute).sort((a, b) => a - b);
+  const firstMinute = startMinutes[0] ?? DEFAULT_FIRST_MINUTE;
+  const medianMinute = startMinutes[Math.floor(startMinutes.length / 2)] ?? firstMinute;
+  return Math.max(
+    firstMinute - SCROLL_MARGIN_MINUTES,
+    medianMinute - visibleMinuteCount * MEDIAN_POSITION,
+    0,
+  );
 }
