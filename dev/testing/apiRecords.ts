@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import type { SchoolResponse, StudentResponse } from '../../src/services/api/schema';
+import type { ScheduleItemResponse, SchoolResponse, StudentResponse } from '../../src/services/api/schema';
 
 export const TEST_PIN = '1234';
 
@@ -25,6 +25,22 @@ export function createSchool(overrides: Partial<SchoolResponse> = {}): SchoolRes
     lateAlertMinutes: 15,
     kioskPinHash: `salt:${createHash('sha256').update(`salt${TEST_PIN}`).digest('hex')}`,
     createdAt: '2026-04-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function createScheduleItem(overrides: Partial<ScheduleItemResponse> = {}): ScheduleItemResponse {
+  return {
+    id: randomUUID(),
+    title: 'Maths',
+    start: '2027-01-12T17:00:00+09:00',
+    end: '2027-01-12T18:20:00+09:00',
+    allDay: false,
+    category: '',
+    notes: '',
+    closed: false,
+    seriesId: null,
+    seriesIndex: 0,
     ...overrides,
   };
 }

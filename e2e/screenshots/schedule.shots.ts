@@ -52,7 +52,9 @@ test('empty and offline', async ({ app, account, saveScreenshot }) => {
 
   await app.setOffline(true);
   await app.getButton(app.t('schedule:add')).click();
-  await app.getField(app.t('schedule:editor.title')).fill('中学3年生 都立高校入試直前 数学・理科 特別演習（振替分）');
+  await app
+    .getField(app.t('schedule:editor.title'))
+    .fill('中学3年生 都立高校入試直前 数学・理科 特別演習（振替分）');
   await app.page.getByRole('switch', { name: app.t('schedule:editor.repeat') }).click();
   await app.getButton(app.t('common:save')).click();
   await expect(app.page.getByText(app.t('sync:editWaiting'))).toBeVisible();
@@ -64,7 +66,11 @@ test('loading and error', async ({ app, account, saveScreenshot }) => {
   const response = Promise.withResolvers<void>();
   await app.page.route(`${getApiUrl()}/schedule?*`, async (route) => {
     await response.promise;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' }, headers: { 'access-control-allow-origin': '*' } });
+    await route.fulfill({
+      status: 500,
+      json: { code: 'internal_error' },
+      headers: { 'access-control-allow-origin': '*' },
+    });
   });
   await app.openStaffTab(account, 'Schedule');
   await expect(app.page.getByRole('progressbar').first()).toBeVisible();

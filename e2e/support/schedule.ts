@@ -14,7 +14,11 @@ export function getSchoolDate(dayOffset = 0): string {
 }
 
 /** Creates an item, by default from 17:00 to 18:00 on `date`. */
-export async function createItem(account: Account, date: string, fields: Partial<ScheduleItemCreate>): Promise<void> {
+export async function createItem(
+  account: Account,
+  date: string,
+  fields: Partial<ScheduleItemCreate>,
+): Promise<void> {
   const times = { start: `${date}T17:00`, end: `${date}T18:00` };
   await account.send('POST', '/schedule', { id: randomUUID(), title: 'Maths', ...times, ...fields });
 }

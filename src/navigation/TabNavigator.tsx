@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { MailScreen } from '../screens/mail/MailScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
+import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { screenOptions } from './options';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';

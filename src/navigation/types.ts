@@ -2,8 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Dataset } from '../services/api/schema';
-import type { ScheduleItemResponse } from '../services/api/schema';
+import type { Dataset, ScheduleItemResponse } from '../services/api/schema';
 import type { WallClock } from '../utils/calendarDates';
 
 export type TabParamList = {

@@ -2,12 +2,19 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createScheduleItem } from '../../../dev/testing/apiRecords';
 import { renderWithProviders } from '../../../dev/testing/render';
-import { createErrorResponse, startTestSession, stubApi, type StubResponse } from '../../../dev/testing/session';
+import {
+  createErrorResponse,
+  startTestSession,
+  stubApi,
+  type StubResponse,
+} from '../../../dev/testing/session';
 import { ScheduleItemEditScreen } from './ScheduleItemEditScreen';
 
 async function renderEditor(routeParams: object, writeResponse: StubResponse = { status: 200 }) {
   await startTestSession();
-  const requests = stubApi(({ method }) => (method === 'GET' ? { status: 200, data: { items: [] } } : writeResponse));
+  const requests = stubApi(({ method }) =>
+    method === 'GET' ? { status: 200, data: { items: [] } } : writeResponse,
+  );
   const { navigation } = await renderWithProviders(<ScheduleItemEditScreen />, { routeParams });
   return {
     getWrites: () => requests.filter(({ method }) => method !== 'GET'),
@@ -26,11 +33,15 @@ test('an all-day closure is sent with its date at midnight', async () => {
   await fireEvent.press(screen.getByRole('switch', { name: 'School is closed' }));
   await pressButton('Save');
   await waitForClose();
-  expect(getWrites()).toMatchObject([{ body: { start: '2027-01-12T00:00', end: '2027-01-12T00:00', allDay: true, closed: true } }]);
+  expect(getWrites()).toMatchObject([
+    { body: { start: '2027-01-12T00:00', end: '2027-01-12T00:00', allDay: true, closed: true } },
+  ]);
 });
 
 test('saving an unchanged item sends nothing', async () => {
-  const { getWrites, waitForClose } = await renderEditor({ item: createScheduleItem({ seriesId: 'series' }) });
+  const { getWrites, waitForClose } = await renderEditor({
+    item: createScheduleItem({ seriesId: 'series' }),
+  });
   await pressButton('Save');
   await waitForClose();
   expect(getWrites()).toEqual([]);
@@ -43,7 +54,9 @@ test('a change to a series is sent with the chosen scope', async () => {
   await pressButton('Save');
   await fireEvent.press(await screen.findByRole('button', { name: 'This and following' }));
   await waitForClose();
-  expect(getWrites()).toMatchObject([{ path: `/schedule/${item.id}?scope=following`, body: { category: 'Test' } }]);
+  expect(getWrites()).toMatchObject([
+    { path: `/schedule/${item.id}?scope=following`, body: { category: 'Test' } },
+  ]);
 });
 
 test('a refused save shows its cause and keeps the typed text', async () => {

@@ -17,7 +17,8 @@ import { useItemEditor } from './editor/useItemEditor';
 export function ScheduleItemEditScreen(): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const { params } = useRoute<StaffScreenProps<'ScheduleItemEdit'>['route']>();
-  const { form, isSubmitting, saveItem, deleteItem, scopeQuestion, closeScopeQuestion } = useItemEditor(params);
+  const { form, isSubmitting, saveItem, deleteItem, scopeQuestion, closeScopeQuestion } =
+    useItemEditor(params);
   const [isTemplatePickerOpen, setIsTemplatePickerOpen] = useState(false);
   const { control } = form;
   const { item } = params;
@@ -63,12 +64,23 @@ export function ScheduleItemEditScreen(): ReactElement {
           control={control}
           name="closed"
           render={({ field }) => (
-            <SwitchRow label={t('editor.closed')} hint={t('editor.closedHint')} value={field.value} onChange={field.onChange} />
+            <SwitchRow
+              label={t('editor.closed')}
+              hint={t('editor.closedHint')}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
       </Card>
       <CategoryField control={control} />
-      <FormTextField control={control} name="notes" label={t('editor.notes')} hint={t('editor.notesHint')} multiline />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('editor.notes')}
+        hint={t('editor.notesHint')}
+        multiline
+      />
       {item && (
         <Button
           variant="dangerOutline"
@@ -79,7 +91,11 @@ export function ScheduleItemEditScreen(): ReactElement {
         />
       )}
       {isTemplatePickerOpen && (
-        <TemplatePickerSheet categories={['schedule']} onPick={insertTemplate} onClose={() => setIsTemplatePickerOpen(false)} />
+        <TemplatePickerSheet
+          categories={['schedule']}
+          onPick={insertTemplate}
+          onClose={() => setIsTemplatePickerOpen(false)}
+        />
       )}
       {scopeQuestion && <ScopeSheet {...scopeQuestion} onClose={closeScopeQuestion} />}
     </FormScreen>

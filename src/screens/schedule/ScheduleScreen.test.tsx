@@ -64,7 +64,9 @@ test('a failed load is not shown as an empty day, and can be retried', async () 
 });
 
 test('an item in the queue is shown as waiting while the schedule cannot be loaded', async () => {
-  await addEntry(buildCreateItemRequest({ title: 'Mock exam', start: '2027-01-12T13:00', end: '2027-01-12T15:00' }));
+  await addEntry(
+    buildCreateItemRequest({ title: 'Mock exam', start: '2027-01-12T13:00', end: '2027-01-12T15:00' }),
+  );
   await renderWithProviders(<ScheduleScreen />);
   await screen.findByRole('button', { name: 'Try again' });
   expect(screen.getByRole('button', { name: /^Mock exam.*Waiting$/ })).toBeOnTheScreen();

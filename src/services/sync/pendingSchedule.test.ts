@@ -33,11 +33,19 @@ test('a series that the server already has is not shown twice', () => {
 
 test('a waiting edit of one occurrence leaves the others', () => {
   const request = buildUpdateItemRequest(second, { title: 'Review' }, 'this');
-  expect(applyScheduleRequest(series, request)).toEqual([first, { ...second, title: 'Review', isWaiting: true }, third]);
+  expect(applyScheduleRequest(series, request)).toEqual([
+    first,
+    { ...second, title: 'Review', isWaiting: true },
+    third,
+  ]);
 });
 
 test('a waiting move of the following occurrences shifts each by the same number of days', () => {
-  const request = buildUpdateItemRequest(second, { start: '2027-01-21T19:00', end: '2027-01-21T20:30' }, 'following');
+  const request = buildUpdateItemRequest(
+    second,
+    { start: '2027-01-21T19:00', end: '2027-01-21T20:30' },
+    'following',
+  );
   expect(applyScheduleRequest(series, request)).toMatchObject([
     first,
     { start: '2027-01-21T19:00', end: '2027-01-21T20:30' },
@@ -54,5 +62,7 @@ test.each([
 
 test('the following scope of a single item does not reach other single items', () => {
   const [item, otherItem] = [createScheduleItem({ id: 'a' }), createScheduleItem({ id: 'b' })];
-  expect(applyScheduleRequest([item, otherItem], buildDeleteItemRequest(item, 'following'))).toEqual([otherItem]);
+  expect(applyScheduleRequest([item, otherItem], buildDeleteItemRequest(item, 'following'))).toEqual([
+    otherItem,
+  ]);
 });

@@ -14,8 +14,14 @@ import type { ItemFormValues } from './itemForm';
 export function CategoryField({ control }: { control: Control<ItemFormValues> }): ReactElement {
   const { t } = useTranslation('schedule');
   const { field } = useController({ control, name: 'category' });
-  const { data: usedCategories = [] } = useQuery({ queryKey: ['schedule', 'categories'], queryFn: fetchScheduleCategories });
-  const categories = new Set([...CATEGORY_PRESETS.map((preset) => t(`categories.${preset}`)), ...usedCategories]);
+  const { data: usedCategories = [] } = useQuery({
+    queryKey: ['schedule', 'categories'],
+    queryFn: fetchScheduleCategories,
+  });
+  const categories = new Set([
+    ...CATEGORY_PRESETS.map((preset) => t(`categories.${preset}`)),
+    ...usedCategories,
+  ]);
   return (
     <View style={styles.field}>
       <FormTextField
@@ -38,8 +44,17 @@ export function CategoryField({ control }: { control: Control<ItemFormValues> })
               style={styles.target}
             >
               <View style={[styles.chip, { backgroundColor: isSelected ? palette.text : palette.tint }]}>
-                <Icon name={isSelected ? 'check' : 'circle'} size={10} color={isSelected ? colors.onPrimary : palette.accent} />
-                <Text variant="label" color={isSelected ? colors.onPrimary : palette.text} numberOfLines={1} style={styles.label}>
+                <Icon
+                  name={isSelected ? 'check' : 'circle'}
+                  size={10}
+                  color={isSelected ? colors.onPrimary : palette.accent}
+                />
+                <Text
+                  variant="label"
+                  color={isSelected ? colors.onPrimary : palette.text}
+                  numberOfLines={1}
+                  style={styles.label}
+                >
                   {category}
                 </Text>
               </View>

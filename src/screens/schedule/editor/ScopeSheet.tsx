@@ -16,7 +16,12 @@ export interface ScopeQuestion {
 const iconByScope = { this: 'calendar-day', following: 'calendar-week' } as const;
 
 /** Asks whether a change to a weekly series applies to one occurrence or also to the later ones. */
-export function ScopeSheet({ action, date, onChoose, onClose }: ScopeQuestion & { onClose: () => void }): ReactElement {
+export function ScopeSheet({
+  action,
+  date,
+  onChoose,
+  onClose,
+}: ScopeQuestion & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('schedule');
   const dateText = useDates().formatDateKey(date);
   return (

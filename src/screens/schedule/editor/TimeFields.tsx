@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { DateTimeField, SwitchRow } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../styles/theme';
-import { countMinutesBetween, getClockTime, getDatePart, shiftByMinutes, type WallClock } from '../../../utils/calendarDates';
+import {
+  countMinutesBetween,
+  getClockTime,
+  getDatePart,
+  shiftByMinutes,
+  type WallClock,
+} from '../../../utils/calendarDates';
 import { hasOrderedTimes, type ItemFormValues } from './itemForm';
 
 export function TimeFields({ form }: { form: UseFormReturn<ItemFormValues> }): ReactElement {
@@ -21,13 +27,18 @@ export function TimeFields({ form }: { form: UseFormReturn<ItemFormValues> }): R
   function changeStart(value: WallClock): void {
     const values = form.getValues();
     const shiftMinutes = countMinutesBetween(values.start, value);
-    if (hasOrderedTimes(values) && Number.isFinite(shiftMinutes)) end.field.onChange(shiftByMinutes(values.end, shiftMinutes));
+    if (hasOrderedTimes(values) && Number.isFinite(shiftMinutes))
+      end.field.onChange(shiftByMinutes(values.end, shiftMinutes));
     start.field.onChange(value);
   }
 
   function renderField(name: 'start' | 'end', onChange: (value: WallClock) => void): ReactElement {
     const { field, fieldState } = name === 'start' ? start : end;
-    const props = { label: t(`editor.${name}`), error: fieldState.error?.message, style: isTablet && styles.column };
+    const props = {
+      label: t(`editor.${name}`),
+      error: fieldState.error?.message,
+      style: isTablet && styles.column,
+    };
     return allDay.value ? (
       <DateTimeField
         {...props}

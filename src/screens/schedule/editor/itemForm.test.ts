@@ -1,10 +1,22 @@
 import { createScheduleItem } from '../../../../dev/testing/apiRecords';
-import { createItemSchema, getChanges, getDefaultStart, getItemValues, getNewItemValues, type ItemFormValues, toItemFields } from './itemForm';
+import {
+  createItemSchema,
+  getChanges,
+  getDefaultStart,
+  getItemValues,
+  getNewItemValues,
+  type ItemFormValues,
+  toItemFields,
+} from './itemForm';
 
 const values = { ...getNewItemValues('2027-01-12T17:00'), title: 'Maths' };
 
 function getInvalidFields(changes: Partial<ItemFormValues>) {
-  return createItemSchema().safeParse({ ...values, ...changes }).error?.issues.map((issue) => issue.path[0]) ?? [];
+  return (
+    createItemSchema()
+      .safeParse({ ...values, ...changes })
+      .error?.issues.map((issue) => issue.path[0]) ?? []
+  );
 }
 
 test.each<[Partial<ItemFormValues>, string[]]>([
@@ -33,8 +45,15 @@ test('a changed end is sent with the start and the all-day flag', () => {
 });
 
 test('an all-day item keeps its dates through the form', () => {
-  const item = createScheduleItem({ start: '2027-01-12T00:00:00+09:00', end: '2027-01-14T00:00:00+09:00', allDay: true });
-  expect(toItemFields(getItemValues(item))).toMatchObject({ start: '2027-01-12T00:00', end: '2027-01-14T00:00' });
+  const item = createScheduleItem({
+    start: '2027-01-12T00:00:00+09:00',
+    end: '2027-01-14T00:00:00+09:00',
+    allDay: true,
+  });
+  expect(toItemFields(getItemValues(item))).toMatchObject({
+    start: '2027-01-12T00:00',
+    end: '2027-01-14T00:00',
+  });
 });
 
 test.each([

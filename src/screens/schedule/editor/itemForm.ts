@@ -43,7 +43,8 @@ export function isValidRepeatUntil(start: WallClock, repeatUntil: CalendarDate):
 }
 
 function normalizeTimes({ start, end, allDay }: ItemTimes): ItemTimes {
-  const normalize = (dateTime: string): WallClock => (allDay ? getMidnight(getDatePart(dateTime)) : toWallClock(dateTime));
+  const normalize = (dateTime: string): WallClock =>
+    allDay ? getMidnight(getDatePart(dateTime)) : toWallClock(dateTime);
   return { start: normalize(start), end: normalize(end), allDay };
 }
 
@@ -53,7 +54,9 @@ export function hasOrderedTimes(times: ItemTimes): boolean {
 }
 
 export function createItemSchema() {
-  const timeSchema = z.string().refine(isYearInRange, i18n.t('editor.yearOutOfRange', { ns: 'schedule', ...YEAR_RANGE }));
+  const timeSchema = z
+    .string()
+    .refine(isYearInRange, i18n.t('editor.yearOutOfRange', { ns: 'schedule', ...YEAR_RANGE }));
   return z
     .object({
       title: createTextSchema(MAX_TITLE_LENGTH).min(1, i18n.t('validation.required')),
@@ -77,7 +80,9 @@ export function createItemSchema() {
 export function getDefaultStart(date: CalendarDate, now: WallClock): WallClock {
   const usualStart = `${date}T${DEFAULT_START_TIME}`;
   const nextHour = shiftByMinutes(`${now.slice(0, 13)}:00`, MINUTES_PER_HOUR);
-  return date === getDatePart(now) && date === getDatePart(nextHour) && now >= usualStart ? nextHour : usualStart;
+  return date === getDatePart(now) && date === getDatePart(nextHour) && now >= usualStart
+    ? nextHour
+    : usualStart;
 }
 
 export function getDefaultRepeatUntil(start: WallClock): CalendarDate {
@@ -87,7 +92,17 @@ export function getDefaultRepeatUntil(start: WallClock): CalendarDate {
 export function getNewItemValues(start: WallClock): ItemFormValues {
   const end = shiftByMinutes(start, MINUTES_PER_HOUR);
   const repeatUntil = getDefaultRepeatUntil(start);
-  return { title: '', start, end, allDay: false, category: '', notes: '', closed: false, repeats: false, repeatUntil };
+  return {
+    title: '',
+    start,
+    end,
+    allDay: false,
+    category: '',
+    notes: '',
+    closed: false,
+    repeats: false,
+    repeatUntil,
+  };
 }
 
 export function getItemValues(item: ScheduleItemResponse): ItemFormValues {

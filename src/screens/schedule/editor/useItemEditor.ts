@@ -9,11 +9,22 @@ import { askConfirmation, useDiscardGuard } from '../../../components/ui';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { StaffStackParamList } from '../../../navigation/types';
 import { setFormError } from '../../../services/api/errorMessages';
-import { buildCreateItemRequest, buildDeleteItemRequest, buildUpdateItemRequest } from '../../../services/api/schedule';
+import {
+  buildCreateItemRequest,
+  buildDeleteItemRequest,
+  buildUpdateItemRequest,
+} from '../../../services/api/schedule';
 import type { ScheduleItemResponse } from '../../../services/api/schema';
 import type { QueueRequest } from '../../../services/sync/queueEntry';
 import { getDatePart } from '../../../utils/calendarDates';
-import { createItemSchema, getChanges, getItemValues, getNewItemValues, type ItemFormValues, toItemFields } from './itemForm';
+import {
+  createItemSchema,
+  getChanges,
+  getItemValues,
+  getNewItemValues,
+  type ItemFormValues,
+  toItemFields,
+} from './itemForm';
 import type { ScopeQuestion } from './ScopeSheet';
 
 interface ItemEditor {
@@ -52,7 +63,9 @@ export function useItemEditor(params: StaffStackParamList['ScheduleItemEdit']): 
     const { item } = params;
     const fields = toItemFields(values);
     if (!item) {
-      return submitAndClose(buildCreateItemRequest({ ...fields, repeatUntil: values.repeats ? values.repeatUntil : null }));
+      return submitAndClose(
+        buildCreateItemRequest({ ...fields, repeatUntil: values.repeats ? values.repeatUntil : null }),
+      );
     }
     const changes = getChanges(toItemFields(defaultValues), fields);
     if (Object.keys(changes).length === 0) return closeEditor();
@@ -67,7 +80,8 @@ export function useItemEditor(params: StaffStackParamList['ScheduleItemEdit']): 
   async function deleteItem(item: ScheduleItemResponse): Promise<void> {
     const onChoose: ScopeQuestion['onChoose'] = (scope) =>
       void submitAndClose(buildDeleteItemRequest(item, scope), t('editor.deleted'));
-    if (item.seriesId !== null) return setScopeQuestion({ action: 'delete', date: getDatePart(item.start), onChoose });
+    if (item.seriesId !== null)
+      return setScopeQuestion({ action: 'delete', date: getDatePart(item.start), onChoose });
     const isConfirmed = await askConfirmation({
       title: t('editor.deleteTitle', { title: item.title }),
       message: t('editor.deleteMessage'),
