@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import type { ExpectedDay } from '../../services/api/schema';
-import { spacing } from '../../styles/theme';
-import { Chip, DateTimeField, FieldMessage } from '../ui';
+import { colors, radius, sizes, spacing } from '../../styles/theme';
+import { DateTimeField, FieldMessage, Text, Touchable } from '../ui';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DEFAULT_START_TIME = '17:00';
@@ -35,12 +35,21 @@ export function ExpectedDaysField({ value, onChange }: ExpectedDaysFieldProps): 
           const isSelected = value.some((day) => day.weekday === weekday);
           const startTime = value.at(-1)?.startTime ?? DEFAULT_START_TIME;
           return (
-            <Chip
+            <Touchable
               key={weekday}
-              label={getWeekdayName(weekday)}
-              selected={isSelected}
+              role="checkbox"
+              aria-checked={isSelected}
               onPress={() => setDay(weekday, isSelected ? null : startTime)}
-            />
+              style={[styles.weekday, isSelected && styles.selectedWeekday]}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? colors.onPrimary : colors.textSecondary}
+                maxFontSizeMultiplier={1.2}
+              >
+                {getWeekdayName(weekday)}
+              </Text>
+            </Touchable>
           );
         })}
       </View>
@@ -65,7 +74,18 @@ export function ExpectedDaysField({ value, onChange }: ExpectedDaysFieldProps): 
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  weekday: {
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    maxWidth: 2 * sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedWeekday: { backgroundColor: colors.primary },
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   time: { width: 132 },
 });

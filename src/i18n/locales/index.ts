@@ -5,6 +5,7 @@ export { csvFields } from './csvFields';
 export { csvImport } from './csvImport';
 export { data } from './data';
 export { rowErrors } from './rowErrors';
+export { corrections } from './corrections';
 export { errors } from './errors';
 export { feeds } from './feeds';
 export { inquiry } from './inquiry';

@@ -26,6 +26,7 @@ export const studentDetail = defineLocale({
     },
     history: {
       title: '履歴',
+      record: '入退室を記録',
       failed: '履歴を読み込めませんでした',
       empty: '履歴はまだありません',
       emptyHint: '入退室とポイントがここに並びます。',
@@ -76,7 +77,7 @@ export const studentDetail = defineLocale({
     bounced: "Mail to {{email}} didn't arrive.",
     fixAddress: 'Fix address',
     notSavedYet: 'This student is waiting to be sent. Graphs and history appear after that.',
-    stats: { points: 'Points', arrivals: 'Visits in 12 weeks', arrivedToday: 'Arrived today' },
+    stats: { points: 'Points', arrivals: '12-week visits', arrivedToday: 'Arrived today' },
     attendanceChart: {
       title: 'Attendance by week',
       empty: 'No visits in the last 12 weeks',
@@ -89,6 +90,7 @@ export const studentDetail = defineLocale({
     },
     history: {
       title: 'History',
+      record: 'Record attendance',
       failed: "Couldn't load the history",
       empty: 'No history yet',
       emptyHint: 'Arrivals, departures and points appear here.',

@@ -12,6 +12,7 @@ export const students = defineLocale({
     absent: '不在',
     inactive: '休会・退会',
     bounced: 'メール不達',
+    decline: '直近2週間 {{count}}日（ふだんは{{usualCount}}日）',
     search: '名前・生徒番号で検索',
     sort: { title: '並び順', reading: 'よみ順', grade: '学年順', points: 'ポイント順' },
     filter: {
@@ -52,6 +53,8 @@ export const students = defineLocale({
     absent: 'Out',
     inactive: 'Inactive',
     bounced: 'Mail bounced',
+    decline: '{{count}} days in 2 weeks, usually {{usualCount}}',
+    decline_one: '{{count}} day in 2 weeks, usually {{usualCount}}',
     search: 'Search by name or number',
     sort: { title: 'Sort by', reading: 'Reading', grade: 'Grade', points: 'Points' },
     filter: {

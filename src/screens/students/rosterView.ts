@@ -1,15 +1,17 @@
-import type { StudentResponse } from '../../services/api/schema';
+import type { DecliningStudent, StudentResponse } from '../../services/api/schema';
 import { compareGrades } from '../../utils/grades';
 import { searchStudents } from '../../utils/studentSearch';
 
 export const ROSTER_SORTS = ['reading', 'grade', 'points'] as const;
-export const ROSTER_FILTERS = ['all', 'bounced', 'inactive'] as const;
+export const ROSTER_FILTERS = ['all', 'declining', 'bounced', 'inactive'] as const;
 
 export interface RosterView {
   query: string;
   sort: (typeof ROSTER_SORTS)[number];
   filter: (typeof ROSTER_FILTERS)[number];
 }
+
+export type DeclinesById = ReadonlyMap<string, DecliningStudent>;
 
 export const DEFAULT_ROSTER_VIEW: RosterView = { query: '', sort: 'reading', filter: 'all' };
 
@@ -24,9 +26,14 @@ export function hasBouncedAddress(student: StudentResponse): boolean {
 }
 
 /** `students` must be in reading order, which the stable sort keeps among ties. Inactive students come last. */
-export function applyRosterView(students: StudentResponse[], view: RosterView): StudentResponse[] {
+export function applyRosterView(
+  students: StudentResponse[],
+  view: RosterView,
+  declinesById?: DeclinesById,
+): StudentResponse[] {
   const predicates: Record<RosterView['filter'], (student: StudentResponse) => boolean> = {
     all: () => true,
+    declining: ({ id }) => declinesById?.has(id) === true,
     bounced: hasBouncedAddress,
     inactive: (student) => !student.active,
   };

@@ -5,6 +5,8 @@ import type { QueueRequest } from '../sync/queueEntry';
 import { apiClient } from './client';
 import type {
   AddressCheckCreate,
+  DecliningStudent,
+  DecliningStudentList,
   GuardianResponse,
   HistoryPage,
   StudentCreate,
@@ -67,6 +69,10 @@ export function buildTestMailRequest(guardian: GuardianResponse): QueueRequest {
     expiresAfterMs: TEST_MAIL_EXPIRY_MS,
     topics: ['messages'],
   };
+}
+
+export async function fetchDecliningStudents(): Promise<DecliningStudent[]> {
+  return (await apiClient.get<DecliningStudentList>('/reports/declining-attendance')).data.items;
 }
 
 export async function fetchStudentStatistics(studentId: string): Promise<StudentStatistics> {

@@ -13,7 +13,7 @@ import { colors, spacing } from '../../../styles/theme';
 import type { StudentFormValues } from '../studentForm';
 import { SuggestionChips } from './SuggestionChips';
 
-const RELATIONS = ['mother', 'father', 'grandparent', 'self'] as const;
+const RELATIONS = ['mother', 'father', 'self', 'grandparent'] as const;
 
 interface GuardianCardProps {
   control: Control<StudentFormValues>;

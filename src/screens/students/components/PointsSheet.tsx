@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
 import { showSubmitToast } from '../../../components/common/showSubmitToast';
+import { StudentCaption } from '../../../components/common/StudentCaption';
 import {
   askConfirmation,
   Button,
@@ -22,7 +22,7 @@ import {
   buildUpdatePointsRequest,
 } from '../../../services/api/points';
 import type { HistoryPoints, StudentResponse } from '../../../services/api/schema';
-import { colors, radius, spacing } from '../../../styles/theme';
+import { colors } from '../../../styles/theme';
 import { pickChangedFields } from '../../../utils/changedFields';
 import { createPointsSchema, parseAmount, type PointsFormValues, toPointsFormValues } from '../pointsForm';
 import { SuggestionChips } from './SuggestionChips';
@@ -88,17 +88,14 @@ export function PointsSheet({ student, entry, onClose }: PointsSheetProps): Reac
         <Button label={t('common:save')} loading={isSubmitting} onPress={form.handleSubmit(saveEntry)} />
       }
     >
-      <View style={styles.balance}>
-        <Text variant="label" color={colors.warningText} numberOfLines={1} style={styles.name}>
-          {student.name}
-        </Text>
+      <StudentCaption name={student.name}>
         <Text variant="subheading" color={colors.warningText} aria-live="polite">
           {t(amount === null ? 'points.balance' : 'points.balanceChange', {
             before: initialBalance,
             after: newBalance,
           })}
         </Text>
-      </View>
+      </StudentCaption>
       <SegmentedControl
         options={DIRECTIONS.map((value) => ({ value, label: t(`points.${value}`) }))}
         value={direction}
@@ -131,15 +128,3 @@ export function PointsSheet({ student, entry, onClose }: PointsSheetProps): Reac
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  balance: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.warningTint,
-  },
-  name: { flex: 1 },
-});

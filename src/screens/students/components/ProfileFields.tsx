@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
-import { type Control, Controller } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, FormTextField, SwitchRow } from '../../../components/ui';
+import { Card, FormTextField } from '../../../components/ui';
 import { useRosterStore } from '../../../store/rosterStore';
 import { spacing } from '../../../styles/theme';
 import { listGrades } from '../../../utils/grades';
@@ -42,23 +42,10 @@ export function ProfileFields({ control }: { control: Control<StudentFormValues>
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="notes" label={t('notes')} hint={t('notesHint')} multiline />
-      <Controller
-        control={control}
-        name="active"
-        render={({ field }) => (
-          <SwitchRow
-            label={t('active')}
-            hint={t('activeHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, paddingBottom: spacing.xs },
+  card: { gap: spacing.lg },
 });

@@ -3,13 +3,16 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, FAB_CLEARANCE } from '../../../components/ui';
+import { EmptyState, ErrorState, FAB_CLEARANCE } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { getErrorMessage } from '../../../services/api/errorMessages';
 import type { StudentResponse } from '../../../services/api/schema';
 import { refreshRoster } from '../../../services/sync/rosterSync';
 import { colors } from '../../../styles/theme';
 import { applyRosterView, DEFAULT_ROSTER_VIEW } from '../rosterView';
+import { useDeclines } from '../useDeclines';
+import { RosterPlaceholder } from './RosterPlaceholder';
 import { RosterToolbar } from './RosterToolbar';
 import { StudentRow } from './StudentRow';
 
@@ -23,8 +26,37 @@ export function RosterList({ students, selectedId, onOpenStudent }: RosterListPr
   const { t } = useTranslation('students');
   const { isTablet } = useLayout();
   const [view, setView] = useState(DEFAULT_ROSTER_VIEW);
-  const visibleStudents = useMemo(() => applyRosterView(students, view), [students, view]);
-  const refreshProps = usePullToRefresh(() => refreshRoster());
+  const isDecliningView = view.filter === 'declining';
+  const declines = useDeclines(isDecliningView);
+  const declinesById = isDecliningView ? declines.data : undefined;
+  const visibleStudents = useMemo(
+    () => applyRosterView(students, view, declinesById),
+    [students, view, declinesById],
+  );
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([refreshRoster(), isDecliningView && declines.refetch()]),
+  );
+
+  function renderEmptyList(): ReactElement {
+    if (isDecliningView && declines.isPending) return <RosterPlaceholder status="loading" />;
+    if (isDecliningView && declines.isLoadingError) {
+      return (
+        <ErrorState
+          compact
+          message={getErrorMessage(declines.error)}
+          onRetry={() => void declines.refetch()}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        compact
+        icon="search"
+        title={t('noMatches')}
+        action={{ label: t('showAll'), onPress: () => setView({ ...view, query: '', filter: 'all' }) }}
+      />
+    );
+  }
 
   return (
     <View style={styles.pane}>
@@ -35,20 +67,18 @@ export function RosterList({ students, selectedId, onOpenStudent }: RosterListPr
         data={visibleStudents}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <StudentRow student={item} isSelected={item.id === selectedId} onPress={onOpenStudent} />
+          <StudentRow
+            student={item}
+            decline={declinesById?.get(item.id)}
+            isSelected={item.id === selectedId}
+            onPress={onOpenStudent}
+          />
         )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={isTablet ? undefined : styles.aboveFab}
-        ListEmptyComponent={
-          <EmptyState
-            compact
-            icon="search"
-            title={t('noMatches')}
-            action={{ label: t('showAll'), onPress: () => setView({ ...view, query: '', filter: 'all' }) }}
-          />
-        }
+        ListEmptyComponent={renderEmptyList()}
         {...refreshProps}
       />
     </View>

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ErrorState, Skeleton, Text } from '../../../components/ui';
-import { getErrorMessage } from '../../../services/api/errorMessages';
+import { Banner, Card, Skeleton, Text } from '../../../components/ui';
 import type { StudentStatistics } from '../../../services/api/schema';
 import { spacing } from '../../../styles/theme';
 import { AttendanceChart } from './AttendanceChart';
@@ -17,18 +16,14 @@ interface StudentChartsProps {
 }
 
 export function StudentCharts({ query, isWide }: StudentChartsProps): ReactElement {
-  const { t } = useTranslation('studentDetail');
+  const { t } = useTranslation(['studentDetail', 'common']);
   const { data, error } = query;
   if (!data && error) {
     return (
-      <Card>
-        <ErrorState
-          compact
-          title={t('chartsFailed')}
-          message={getErrorMessage(error)}
-          onRetry={() => void query.refetch()}
-        />
-      </Card>
+      <Banner
+        message={t('chartsFailed')}
+        action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
+      />
     );
   }
 

@@ -3,19 +3,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, SectionTitle } from '../../../components/ui';
+import { Banner, Button, SectionTitle } from '../../../components/ui';
 import { useElementWidth } from '../../../hooks/useElementWidth';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useToday } from '../../../hooks/useToday';
 import type { StudentResponse } from '../../../services/api/schema';
-import type { HistoryItem } from '../../../services/api/students';
 import { refreshRoster } from '../../../services/sync/rosterSync';
 import { spacing } from '../../../styles/theme';
 import { useStudentActivity } from '../useStudentActivity';
+import { DetailSheet, type SheetTarget } from './DetailSheet';
 import { HistoryRow } from './HistoryRow';
 import { HistoryStatus } from './HistoryStatus';
-import { PointsSheet } from './PointsSheet';
 import { StudentCharts } from './StudentCharts';
 import { StudentFacts } from './StudentFacts';
 import { StudentHeader } from './StudentHeader';
@@ -24,31 +23,39 @@ import { StudentStats } from './StudentStats';
 // From this width the actions fit beside the name, and the two charts beside each other.
 const WIDE_LAYOUT_MIN_WIDTH = 680;
 
-type OpenSheet = HistoryItem | 'addPoints' | null;
-
 export function StudentDetail({ student }: { student: StudentResponse }): ReactElement {
   const { t } = useTranslation('studentDetail');
   const { gutter } = useLayout();
   const { width, onLayout } = useElementWidth();
   const { isSaved, statistics, history } = useStudentActivity(student.id);
-  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
   const refreshProps = usePullToRefresh(() =>
     Promise.all([refreshRoster([student.id]), statistics.refetch(), history.refetch()]),
   );
   const today = useToday();
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
   const items = history.data ?? [];
-  const closeSheet = () => setOpenSheet(null);
 
   const header = (
     <View style={styles.header}>
-      <StudentHeader student={student} isWide={isWide} onAddPoints={() => setOpenSheet('addPoints')} />
+      <StudentHeader student={student} isWide={isWide} onAddPoints={() => setSheetTarget('addPoints')} />
       <StudentFacts student={student} />
       <StudentStats student={student} statistics={statistics.data} />
       {isSaved ? (
         <>
           <StudentCharts query={statistics} isWide={isWide} />
-          <SectionTitle title={t('history.title')} />
+          <SectionTitle
+            title={t('history.title')}
+            action={
+              <Button
+                variant="link"
+                size="small"
+                icon="plus"
+                label={t('history.record')}
+                onPress={() => setSheetTarget('recordEvent')}
+              />
+            }
+          />
         </>
       ) : (
         <Banner tone="primary" message={t('notSavedYet')} />
@@ -67,7 +74,7 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
             isFirst={index === 0}
             isLast={index === items.length - 1}
             today={today}
-            onPress={setOpenSheet}
+            onPress={setSheetTarget}
           />
         )}
         ListHeaderComponent={header}
@@ -80,9 +87,8 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
         contentContainerStyle={{ padding: gutter }}
         {...refreshProps}
       />
-      {openSheet === 'addPoints' && <PointsSheet student={student} onClose={closeSheet} />}
-      {typeof openSheet === 'object' && openSheet?.type === 'points' && (
-        <PointsSheet student={student} entry={openSheet} onClose={closeSheet} />
+      {sheetTarget && (
+        <DetailSheet target={sheetTarget} student={student} onClose={() => setSheetTarget(null)} />
       )}
     </View>
   );
@@ -90,5 +96,5 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
 
 const styles = StyleSheet.create({
   pane: { flex: 1 },
-  header: { gap: spacing.lg, paddingBottom: spacing.sm },
+  header: { gap: spacing.lg, paddingBottom: spacing.xs },
 });

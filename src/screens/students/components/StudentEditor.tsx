@@ -2,13 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ExpectedDaysField } from '../../../components/common/ExpectedDaysField';
 import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
 import { showSubmitToast } from '../../../components/common/showSubmitToast';
-import { askConfirmation, Button, Card, FormScreen, Section, useDiscardGuard } from '../../../components/ui';
+import { askConfirmation, Button, FormScreen, useDiscardGuard } from '../../../components/ui';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { setFormError } from '../../../services/api/errorMessages';
 import type { StudentResponse } from '../../../services/api/schema';
@@ -24,12 +23,13 @@ import {
   toStudentFields,
   toStudentUpdate,
 } from '../studentForm';
+import { EnrolmentFields } from './EnrolmentFields';
 import { GuardianList } from './GuardianList';
 import { ProfileFields } from './ProfileFields';
 
 /** Creates a student if `student` is undefined. */
 export function StudentEditor({ student }: { student: StudentResponse | undefined }): ReactElement {
-  const { t } = useTranslation(['studentEdit', 'students', 'common']);
+  const { t } = useTranslation(['studentEdit', 'common']);
   const navigation = useNavigation();
   const { submit, isSubmitting } = useSubmit();
   const [newStudentId] = useState(randomUUID);
@@ -89,15 +89,7 @@ export function StudentEditor({ student }: { student: StudentResponse | undefine
     >
       <ProfileFields control={form.control} />
       <GuardianList control={form.control} studentId={student?.id} />
-      <Section title={t('students:expectedDays.title')}>
-        <Card>
-          <Controller
-            control={form.control}
-            name="expectedDays"
-            render={({ field }) => <ExpectedDaysField value={field.value} onChange={field.onChange} />}
-          />
-        </Card>
-      </Section>
+      <EnrolmentFields control={form.control} />
       {student && (
         <Button
           variant="dangerOutline"

@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Icon, ListRow, Text } from '../../../components/ui';
+import { Avatar, Badge, Icon, type IconName, ListRow, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
-import type { StudentResponse } from '../../../services/api/schema';
+import type { DecliningStudent, StudentResponse } from '../../../services/api/schema';
 import { colors, spacing } from '../../../styles/theme';
 import { hasBouncedAddress } from '../rosterView';
 
 interface StudentRowProps {
   student: StudentResponse;
+  /** Shown while the list is filtered by declining attendance. */
+  decline: DecliningStudent | undefined;
   isSelected: boolean;
   onPress: (studentId: string) => void;
 }
 
-export function StudentRow({ student, isSelected, onPress }: StudentRowProps): ReactElement {
+export function StudentRow({ student, decline, isSelected, onPress }: StudentRowProps): ReactElement {
   const { t } = useTranslation('students');
   const detailColor = isSelected ? colors.textSecondary : colors.textMuted;
   const labels = [student.grade, student.studentNo && t('studentNo', { studentNo: student.studentNo })];
@@ -33,7 +35,7 @@ export function StudentRow({ student, isSelected, onPress }: StudentRowProps): R
         subtitle={
           <View style={styles.details}>
             {prefix !== '' && (
-              <Text variant="caption" color={detailColor} numberOfLines={1} style={styles.prefix}>
+              <Text variant="caption" color={detailColor} numberOfLines={1} style={styles.shrinkable}>
                 {prefix}
               </Text>
             )}
@@ -44,12 +46,17 @@ export function StudentRow({ student, isSelected, onPress }: StudentRowProps): R
               </Text>
             </View>
             {hasBouncedAddress(student) && (
-              <View style={styles.detail}>
-                <Icon name="exclamation-circle" size={11} color={colors.dangerText} />
-                <Text variant="caption" bold color={colors.dangerText}>
-                  {t('bounced')}
-                </Text>
-              </View>
+              <Marker icon="exclamation-circle" color={colors.dangerText} label={t('bounced')} />
+            )}
+            {decline && (
+              <Marker
+                icon="arrow-down"
+                color={colors.warningText}
+                label={t('decline', {
+                  count: decline.recentDayCount,
+                  usualCount: Math.round(decline.usualDayCount),
+                })}
+              />
             )}
           </View>
         }
@@ -57,6 +64,17 @@ export function StudentRow({ student, isSelected, onPress }: StudentRowProps): R
         onPress={() => onPress(student.id)}
       />
       <View style={styles.separator} />
+    </View>
+  );
+}
+
+function Marker({ icon, color, label }: { icon: IconName; color: string; label: string }): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={11} color={color} />
+      <Text variant="caption" bold color={color} style={styles.shrinkable}>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -73,7 +91,7 @@ function StudentStatus({ student }: { student: StudentResponse }): ReactElement 
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  prefix: { flexShrink: 1 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  shrinkable: { flexShrink: 1 },
+  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   separator: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
 });
