@@ -25,7 +25,7 @@ from kitayo.core.notify import NotificationListener
 from kitayo.core.settings import Settings
 from kitayo.core.smtp import MailTransport, SmtpTransport
 from kitayo.datasets.router import router as datasets_router
-from kitayo.mail.background import register_mail_jobs
+from kitayo.mail.background import run_mail_jobs
 from kitayo.mail.router import router as mail_router
 from kitayo.mail.template_router import router as templates_router
 from kitayo.news.router import router as news_router
@@ -94,9 +94,7 @@ def create_app(
         scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
         with ExitStack() as stack:
             stack.callback(engine.dispose)
-            stack.enter_context(
-                register_mail_jobs(settings, session_factory, mail_transport, clock, listener, scheduler)
-            )
+            stack.enter_context(run_mail_jobs(settings, mail_transport, clock, listener, scheduler))
             app.state.realtime_hub.listen(listener)
 
             feed_refresh = refresh_periodically(

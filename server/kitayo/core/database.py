@@ -52,15 +52,18 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, pre_ping: bool = True, server_options: str = "") -> Engine:
     """Create a pooled engine from a plain postgresql:// URL. No connection is opened until first use."""
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
-        pool_pre_ping=True,
+        pool_pre_ping=pre_ping,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c timezone=UTC -c jit=off {server_options}",
+        },
     )
 
 

@@ -5,7 +5,7 @@ import queue
 import threading
 import time
 from contextlib import closing, suppress
-from typing import Self
+from typing import NamedTuple, Self
 from uuid import UUID
 
 from sqlalchemy.exc import OperationalError
@@ -28,6 +28,12 @@ logger = logging.getLogger(__name__)
 MAINTENANCE_INTERVAL_SECONDS = 1
 DATABASE_RETRY_DELAY_SECONDS = 0.5
 SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+class Attempt(NamedTuple):
+    claim: Claim
+    # None if the relay accepted the mail.
+    error: SendError | None
 
 
 class WakeSignal:
@@ -57,7 +63,8 @@ class MailWorker:
         self._transport = transport
         self._clock = clock
         self._stop_requested = threading.Event()
-        self._sending_ids: set[UUID] = set()
+        # The delivery that each thread is sending, by thread id.
+        self._claimed_ids: dict[int, UUID] = {}
         lowest_priorities = [Priority.BULK] * connection_count
         if connection_count > 1:
             lowest_priorities[0] = Priority.INDIVIDUAL
@@ -89,8 +96,8 @@ class MailWorker:
         now = self._clock.now()
         try:
             with self._session_factory.begin() as session:
-                if sending_ids := self._sending_ids.copy():
-                    extend_claims(session, sending_ids, now)
+                if claimed_ids := self._claimed_ids.copy():
+                    extend_claims(session, claimed_ids.values(), now)
                 release_expired_claims(session, now)
                 queue_due_retries(session, now)
         except OperationalError:
@@ -98,46 +105,45 @@ class MailWorker:
             return
         self.wake()
 
+    def drain_queue(self, connection: MailConnection, lowest_priority: Priority) -> None:
+        """Send deliveries until none of `lowest_priority` or above is left, or the worker stops."""
+        attempt = None
+        while claim := self._record_and_claim(attempt, lowest_priority):
+            # There may be more, so an idle thread looks too.
+            self._signals[Priority.BULK].set()
+            self._claimed_ids[threading.get_ident()] = claim.mail.id
+            attempt = Attempt(claim, _attempt_send(connection, claim))
+
     def _run_sender(self, lowest_priority: Priority) -> None:
         signal = self._signals[lowest_priority]
         with closing(self._transport.create_connection()) as connection:
             while not self._stop_requested.is_set():
                 try:
-                    has_sent = self.send_next(connection, lowest_priority)
+                    self.drain_queue(connection, lowest_priority)
                 except Exception:
                     # The thread must survive. Maintenance wakes it again and releases its claim.
                     logger.exception("Mail sender failed")
-                    has_sent = False
-                if not has_sent:
-                    signal.wait()
+                self._claimed_ids.pop(threading.get_ident(), None)
+                signal.wait()
         # Passes the stop request on to the next waiting thread.
         signal.set()
 
-    def send_next(self, connection: MailConnection, lowest_priority: Priority) -> bool:
-        """Return False if the queue has nothing for this thread."""
-        with self._session_factory.begin() as session:
-            claim = claim_next_delivery(session, lowest_priority, self._clock.now())
-        if claim is None:
-            return False
-        # There may be more, so an idle thread looks too.
-        self._signals[Priority.BULK].set()
-        self._sending_ids.add(claim.mail.id)
-        try:
-            self._record_outcome(claim, _attempt_send(connection, claim))
-        finally:
-            self._sending_ids.discard(claim.mail.id)
-        return True
+    def _record_and_claim(self, attempt: Attempt | None, lowest_priority: Priority) -> Claim | None:
+        """Record `attempt` and claim the next delivery, at the cost of one commit per mail.
 
-    def _record_outcome(self, claim: Claim, error: SendError | None) -> None:
-        """Retry while the database is down, because an unrecorded success would be sent again."""
+        Retries while the database is down, because an unrecorded success would be sent again.
+        """
         while True:
             try:
                 with self._session_factory.begin() as session:
-                    if error is None:
-                        record_success(session, claim, self._clock.now())
-                    else:
-                        record_failure(session, claim, error, self._clock.now())
-                return
+                    now = self._clock.now()
+                    if attempt and attempt.error:
+                        record_failure(session, attempt.claim, attempt.error, now)
+                    elif attempt:
+                        record_success(session, attempt.claim, now)
+                    if self._stop_requested.is_set():
+                        return None
+                    return claim_next_delivery(session, lowest_priority, now)
             except OperationalError:
                 if self._stop_requested.wait(DATABASE_RETRY_DELAY_SECONDS):
                     raise

@@ -16,8 +16,7 @@ def run_worker(session_factory, sink, clock):
 
     def run():
         worker.run_maintenance()
-        while worker.send_next(connection, Priority.BULK):
-            pass
+        worker.drain_queue(connection, Priority.BULK)
 
     yield run
     connection.close()
