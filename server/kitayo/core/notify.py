@@ -10,7 +10,7 @@ from uuid import UUID
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from kitayo.core.database import CONNECT_TIMEOUT_SECONDS
@@ -24,11 +24,12 @@ CHANGE_CHANNEL = "kitayo_changes"
 MAX_IDS_PER_CHANGE = 100
 POLL_TIMEOUT_SECONDS = 0.25
 RECONNECT_DELAY_SECONDS = 1
+NOTIFY_STATEMENT = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 
 def publish_notification(session: Session, channel: str, payload: str = "") -> None:
     """Send `payload` to every process's listener when the session commits."""
-    session.execute(select(func.pg_notify(channel, payload)))
+    session.execute(NOTIFY_STATEMENT, {"channel": channel, "payload": payload})
 
 
 def publish_change(

@@ -127,7 +127,7 @@ class SmtpConnection:
         self.close()
         relay = self._transport
         # An explicit EHLO name avoids socket.getfqdn(), which can block on DNS.
-        ehlo_name = format_address(relay.from_address).rpartition("@")[2]
+        ehlo_name = relay.from_address.rpartition("@")[2]
         if relay.security == "tls":
             self._client = smtplib.SMTP_SSL(
                 relay.host, relay.port, ehlo_name, timeout=relay.timeout_seconds, context=relay.tls_context
