@@ -27,7 +27,8 @@ def parse_news(content: bytes) -> list[NewsItem]:
     try:
         # feedparser treats a bytes argument as a file name first.
         feed = feedparser.parse(io.BytesIO(content))
-    except (ValueError, OverflowError) as error:
+    except Exception as error:
+        # On some malformed feeds it raises errors such as TypeError and KeyError instead of setting bozo.
         raise FeedError(f"malformed news feed: {error!r}") from error
     # Without this check, feedparser returns garbled text for a truncated feed.
     if feed.bozo:
@@ -48,9 +49,10 @@ def parse_news(content: bytes) -> list[NewsItem]:
 
 def _extract_title(element: feedparser.FeedParserDict) -> str:
     title: str = element.get("title", "")
-    if title and element.title_detail.type != "text/plain":
+    if element.get("title_detail", {}).get("type", "text/plain") != "text/plain":
         title = html.unescape(_HTML_TAG.sub("", title))
-    return " ".join(title.split())[:MAX_TITLE_LENGTH]
+    # PostgreSQL cannot store NUL, which a base64-encoded Atom title can contain.
+    return " ".join(title.replace("\0", "").split())[:MAX_TITLE_LENGTH]
 
 
 def _extract_url(entry: feedparser.FeedParserDict) -> HttpUrl | None:

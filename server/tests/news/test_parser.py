@@ -1,3 +1,4 @@
+import re
 from contextlib import suppress
 from datetime import UTC, datetime
 
@@ -25,6 +26,14 @@ ATOM = """<feed xmlns="http://www.w3.org/2005/Atom">
     <title>髙校入試①</title><link href="https://example.com/1"/><updated>2027-01-12T01:00:00Z</updated>
   </entry>
 </feed>""".encode()
+
+
+def assert_refused_or_usable(content):
+    with suppress(FeedError):
+        for item in parse_news(content):
+            assert item.title
+            assert item.url.startswith(("http://", "https://"))
+            assert "\0" not in item.title + item.source
 
 
 def parse_titles(*items):
@@ -88,11 +97,29 @@ def test_empty_or_malformed_feed_is_refused(content):
         parse_news(content)
 
 
+STRAY_MARKUP = [
+    b"&#0;",
+    b"&#xD800;",
+    b"\xff",
+    b"<title/>",
+    b"<link/>",
+    b"</item>",
+    b"<width>x</width>",
+    b"<image><title>a</title></image>",
+    b'<title mode="base64">AEE=</title>',
+]
+
+
+@pytest.mark.parametrize("feed", [RSS_1, RSS_2, ATOM], ids=["RSS 1.0", "RSS 2.0", "Atom"])
+@pytest.mark.parametrize("markup", STRAY_MARKUP)
+def test_feed_with_stray_markup_is_refused_or_has_only_usable_items(feed, markup):
+    for tag_end in re.finditer(b">", feed):
+        assert_refused_or_usable(feed[: tag_end.end()] + markup + feed[tag_end.end() :])
+
+
 @settings(max_examples=200)
 @given(
     feed=st.sampled_from([RSS_1, RSS_2, ATOM]), index=st.integers(0, 450), replacement=st.binary(max_size=3)
 )
 def test_corrupted_feed_is_refused_or_has_only_usable_items(feed, index, replacement):
-    with suppress(FeedError):
-        items = parse_news(feed[:index] + replacement + feed[index + 1 :])
-        assert all(item.title and item.url.startswith(("http://", "https://")) for item in items)
+    assert_refused_or_usable(feed[:index] + replacement + feed[index + 1 :])

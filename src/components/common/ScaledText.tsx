@@ -1,13 +1,19 @@
 import { type ComponentProps, createContext, type ReactElement, useContext } from 'react';
 
+import { useLayout } from '../../hooks/useLayout';
 import { signageColors, typography } from '../../styles/theme';
 import { Text } from '../ui';
 
 /** The ratio of the available space to the 1180 by 820 tablet for which display sizes are given. */
 export const DisplayScaleContext = createContext(1);
 
-/** The scale at which display content fits a column as wide as a phone. */
-export const PHONE_DISPLAY_SCALE = 0.72;
+const PANEL_WIDTH = 540;
+const MAX_COMPACT_SCALE = 0.72;
+
+/** Returns the scale at which one panel fits the width of a phone. */
+export function useCompactDisplayScale(): number {
+  return Math.min(MAX_COMPACT_SCALE, useLayout().width / PANEL_WIDTH);
+}
 
 export function useDisplayScale(): number {
   return useContext(DisplayScaleContext);

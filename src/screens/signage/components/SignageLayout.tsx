@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { DisplayScaleContext, PHONE_DISPLAY_SCALE } from '../../../components/common/ScaledText';
+import { DisplayScaleContext, useCompactDisplayScale } from '../../../components/common/ScaledText';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../styles/theme';
 
@@ -51,10 +51,11 @@ function TabletLayout({ scale, ...panels }: SignageLayoutProps & { scale: number
 
 function PhoneLayout(panels: SignageLayoutProps): ReactElement {
   const { isLandscape } = useLayout();
+  const scale = useCompactDisplayScale();
   const pairStyle = [isLandscape && styles.row, styles.phoneGap];
   const cellStyle = isLandscape && styles.fill;
   return (
-    <DisplayScaleContext value={PHONE_DISPLAY_SCALE}>
+    <DisplayScaleContext value={scale}>
       <ScrollView indicatorStyle="white" contentContainerStyle={[styles.phoneContent, styles.phoneGap]}>
         <View style={pairStyle}>
           <View style={cellStyle}>{panels.clock}</View>

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DisplayScaleContext, PHONE_DISPLAY_SCALE, ScaledText } from '../../../components/common/ScaledText';
+import {
+  DisplayScaleContext,
+  ScaledText,
+  useCompactDisplayScale,
+} from '../../../components/common/ScaledText';
 import { TodayWeather } from '../../../components/common/TodayWeather';
 import { Card, EmptyState, ErrorState, Section, SkeletonList, Text } from '../../../components/ui';
 import type { ForecastQuery } from '../../../hooks/useFeeds';
@@ -19,6 +23,7 @@ interface ForecastSectionProps {
 
 export function ForecastSection({ query, today, onOpenProfile }: ForecastSectionProps): ReactElement {
   const { t } = useTranslation('feeds');
+  const scale = useCompactDisplayScale();
   const forecast = query.data;
   if (!forecast) {
     return (
@@ -35,7 +40,7 @@ export function ForecastSection({ query, today, onOpenProfile }: ForecastSection
     <Section title={t('weather.title')}>
       <CacheAgeBanner query={query} />
       {todaysForecast && (
-        <DisplayScaleContext value={PHONE_DISPLAY_SCALE}>
+        <DisplayScaleContext value={scale}>
           <Card style={styles.today}>
             <ScaledText size={20} bold color={signageColors.heading}>
               {t('weather.todayAt', { location: forecast.location[getLanguage()] })}
