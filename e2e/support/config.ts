@@ -7,11 +7,15 @@ export const rootDirectory = path.resolve(__dirname, '../..');
 
 export const viewports = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
+// The headless shell opens a page with half the CPU time of the full browser.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 export function findChromium(): string {
   const searchPath: string = process.env.PATH ?? '';
-  const candidates = searchPath
-    .split(path.delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)));
+  const directories = searchPath.split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return chromiumPath;

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
 import { showSubmitToast } from '../../../components/common/showSubmitToast';
 import { Button, Footer, ScrollContent } from '../../../components/ui';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { setFormError } from '../../../services/api/errorMessages';
@@ -20,8 +19,6 @@ import { RecipientSummary } from './components/RecipientSummary';
 import { toAudience, type Draft } from './draft';
 import type { DraftForm } from './useDraftForm';
 
-const PREVIEW_DELAY_MS = 300;
-
 interface ComposeViewProps {
   draftForm: DraftForm;
   onSent: () => void;
@@ -33,10 +30,6 @@ export function ComposeView({ draftForm, onSent }: ComposeViewProps): ReactEleme
   const { form, getMessageId, clearDraft } = draftForm;
   const { submit, isSubmitting } = useSubmit();
   const [validDraft, setValidDraft] = useState<Draft | null>(null);
-  const debouncedDraft = useDebouncedValue(
-    useWatch({ control: form.control, compute: (draft: Draft) => draft }),
-    PREVIEW_DELAY_MS,
-  );
 
   const openPreview = form.handleSubmit((draft) => {
     Keyboard.dismiss();
@@ -67,13 +60,13 @@ export function ComposeView({ draftForm, onSent }: ComposeViewProps): ReactEleme
         </ScrollContent>
         {isTablet && (
           <View style={styles.previewPane}>
-            <LivePreview draft={debouncedDraft} />
+            <LivePreview />
           </View>
         )}
       </View>
       <Footer>
         <View style={styles.footer}>
-          <RecipientSummary draft={debouncedDraft} />
+          <RecipientSummary />
           <Button label={t('preview')} trailingIcon="chevron-right" onPress={() => void openPreview()} />
         </View>
       </Footer>

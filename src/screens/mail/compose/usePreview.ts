@@ -6,7 +6,7 @@ import { MAX_LENGTHS } from '../mailText';
 import { toAudience, type Draft } from './draft';
 
 /** Returns what the server would send for `draft`. The previous result stays while the next one loads. */
-export function usePreview({ audience, subject, body }: Draft): UseQueryResult<MessagePreview> {
+export function usePreview({ audience, subject, body }: Omit<Draft, 'kind'>): UseQueryResult<MessagePreview> {
   const request = {
     audience: toAudience(audience),
     subject: subject.slice(0, MAX_LENGTHS.subject),

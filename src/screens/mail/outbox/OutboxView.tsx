@@ -29,7 +29,8 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
   const [filter, setFilter] = useState(NO_FILTER);
   const [selectedId, setSelectedId] = useState<string>();
   const messages = usePagedQuery(['messages', 'list', filter], (cursor) => fetchMessages(filter, cursor));
-  const detailId = selectedId ?? messages.items[0]?.id;
+  // The first message is selected once, so that a newer one never replaces the detail that is being read.
+  if (!selectedId && messages.items[0]) setSelectedId(messages.items[0].id);
 
   function renderMessage(message: MessageResponse, previous: MessageResponse | undefined): ReactElement {
     const dateKey = toDateKey(message.createdAt);
@@ -41,7 +42,7 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
         )}
         <MessageCard
           message={message}
-          selected={isTablet && message.id === detailId}
+          selected={isTablet && message.id === selectedId}
           onPress={() =>
             isTablet
               ? setSelectedId(message.id)
@@ -70,7 +71,7 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
       <FlashList
         {...messages.listProps}
         data={messages.items}
-        extraData={detailId}
+        extraData={selectedId}
         keyExtractor={(message) => message.id}
         renderItem={({ item, index }) => renderMessage(item, messages.items[index - 1])}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -85,8 +86,8 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
     <SplitView
       list={list}
       detail={
-        detailId ? (
-          <MessageDetail key={detailId} messageId={detailId} />
+        selectedId ? (
+          <MessageDetail key={selectedId} messageId={selectedId} />
         ) : (
           <EmptyState icon="envelope-open-text" tone="neutral" title={t('selectMessage')} />
         )

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,10 +7,10 @@ import { Skeleton, Text } from '../../../../components/ui';
 import type { Draft } from '../draft';
 import { usePreview } from '../usePreview';
 
-export function RecipientSummary({ draft }: { draft: Draft }): ReactElement {
+export function RecipientSummary(): ReactElement {
   const { t } = useTranslation('mail');
-  // The count does not depend on the text, so typing causes no request.
-  const { data, isError } = usePreview({ ...draft, subject: '', body: '' });
+  const audience = useWatch<Draft, 'audience'>({ name: 'audience' });
+  const { data, isError } = usePreview({ audience, subject: '', body: '' });
 
   function renderCounts(): ReactElement {
     if (isError) return <Text muted>{t('countUnavailable')}</Text>;

@@ -43,24 +43,26 @@ export function DeliveryCard({ delivery, canRetry, onPress }: DeliveryCardProps)
               </Text>
             )}
           </View>
-          {status === 'bounced' && studentId && (
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('fixAddress')}
-              onPress={() => navigation.navigate('StudentEdit', { studentId })}
-            />
-          )}
-          {status !== 'cancelled' && canRetry && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="redo"
-              label={t('retry')}
-              accessibilityLabel={t('retryFor', { name: email })}
-              onPress={() => reportRetry(retryDelivery(id))}
-            />
-          )}
+          <View style={styles.actions}>
+            {status === 'bounced' && studentId && (
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('fixAddress')}
+                onPress={() => navigation.navigate('StudentEdit', { studentId })}
+              />
+            )}
+            {status !== 'cancelled' && canRetry && (
+              <Button
+                variant="secondary"
+                size="small"
+                icon="redo"
+                label={t('retry')}
+                accessibilityLabel={t('retryFor', { name: email })}
+                onPress={() => reportRetry(retryDelivery(id))}
+              />
+            )}
+          </View>
         </View>
       )}
     </Card>
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.md,
   },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   cause: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

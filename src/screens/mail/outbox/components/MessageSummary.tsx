@@ -39,13 +39,19 @@ export function MessageSummary({ message }: { message: MessageResponse }): React
       {(canRetry || canCancel) && (
         <View style={styles.actions}>
           {canRetry && (
-            <Button icon="redo" label={t('retryUndelivered')} onPress={() => reportRetry(retryMessage(id))} />
+            <Button
+              icon="redo"
+              label={t('retryUndelivered')}
+              onPress={() => reportRetry(retryMessage(id))}
+              style={styles.action}
+            />
           )}
           {canCancel && (
             <Button
               variant="dangerOutline"
               label={t('cancelUnsent')}
               onPress={() => void cancelUnsentDeliveries(id)}
+              style={styles.action}
             />
           )}
         </View>
@@ -57,5 +63,6 @@ export function MessageSummary({ message }: { message: MessageResponse }): React
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingBottom: spacing.sm },
   heading: { minHeight: 0, paddingVertical: 0 },
+  action: { flexGrow: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
