@@ -3,10 +3,12 @@
 from collections import Counter, defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
+from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from kitayo.core.database import is_any_of
 from kitayo.core.errors import NotFoundError
@@ -76,10 +78,10 @@ def list_messages(
 ) -> MessagePage:
     statement = select(Message).where(Message.school_id == school_id)
     if kinds:
-        statement = statement.where(Message.kind.in_(kinds))
+        statement = statement.where(_is_one_of(Message.kind, kinds))
     if statuses:
         matching_ids = select(Delivery.message_id).where(
-            Delivery.school_id == school_id, Delivery.status.in_(statuses)
+            Delivery.school_id == school_id, _is_one_of(Delivery.status, statuses)
         )
         statement = statement.where(Message.id.in_(matching_ids))
     messages, next_cursor = fetch_page(session, statement, Message.created_at, Message.id, cursor, limit)
@@ -111,8 +113,8 @@ def read_mail_status(session: Session, school_id: UUID) -> MailStatus:
     )
     queued_count, failed_delivery_count, bounced_address_count = session.execute(
         select(
-            delivery_count.where(Delivery.status == DeliveryStatus.QUEUED).scalar_subquery(),
-            delivery_count.where(Delivery.status == DeliveryStatus.FAILED).scalar_subquery(),
+            delivery_count.where(_is_one_of(Delivery.status, [DeliveryStatus.QUEUED])).scalar_subquery(),
+            delivery_count.where(_is_one_of(Delivery.status, [DeliveryStatus.FAILED])).scalar_subquery(),
             address_count.scalar_subquery(),
         )
     ).one()
@@ -122,6 +124,11 @@ def read_mail_status(session: Session, school_id: UUID) -> MailStatus:
         failed_delivery_count=failed_delivery_count,
         bounced_address_count=bounced_address_count,
     )
+
+
+def _is_one_of(column: InstrumentedAttribute[Any], values: Sequence[StrEnum]) -> ColumnElement[bool]:
+    """Inline `values`: a prepared plan cannot know that they are rare, and scans the whole history."""
+    return column.in_(bindparam(None, values, expanding=True, literal_execute=True))
 
 
 def _build_responses(session: Session, messages: Sequence[Message]) -> list[MessageResponse]:
