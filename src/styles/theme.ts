@@ -80,7 +80,7 @@ export type Tone = keyof typeof tones;
 
 /** Schedule categories. Contrast is as for `tones`; `onDark` is the accent on the Signage background. */
 export const categoryColors = {
-  indigo: { ...tones.primary, onDark: '#818CF8' },
+  indigo: { accent: colors.primary, text: '#3730A3', tint: '#E0E7FF', onDark: '#818CF8' },
   amber: { ...tones.warning, onDark: '#FBBF24' },
   green: { ...tones.success, onDark: '#34D399' },
   red: { ...tones.danger, tint: '#FEE2E2', onDark: '#FCA5A5' },

@@ -71,14 +71,13 @@ export function ScheduleScreen(): ReactElement {
       {isTablet && <Button icon="plus" label={t('add')} onPress={context.addItem} />}
     </>
   );
+  const hasErrorPage = view === 'upcoming' && schedule.status === 'failed' && schedule.items.length === 0;
   const ViewComponent = viewComponents[view];
   return (
     <Screen title={t('title')} actions={actions}>
       <ScheduleContext value={context}>
         {!isTablet && viewSelector}
-        {view !== 'upcoming' || schedule.status === 'loaded' || schedule.items.length > 0 ? (
-          <LoadErrorBanner />
-        ) : null}
+        {!hasErrorPage && <LoadErrorBanner />}
         <View style={styles.view}>
           <ViewComponent />
         </View>

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   calendar: { flex: 1, margin: spacing.lg },
   detail: { flexGrow: 0, flexShrink: 0 },
   sideDetail: { width: 336, marginLeft: -spacing.md },
-  bottomDetail: { height: '26%' },
+  bottomDetail: { height: '23%' },
   detailContent: { gap: spacing.lg, padding: spacing.lg, paddingLeft: spacing.md },
   bottomDetailContent: { paddingTop: 0, paddingLeft: spacing.lg },
 });

@@ -17,7 +17,7 @@ import { LaneBars } from './LaneBars';
 import { MonthCalendar } from './MonthCalendar';
 
 const DAY_NUMBER_HEIGHT = 29;
-const MIN_ROW_HEIGHT = DAY_NUMBER_HEIGHT + 3 * LANE_HEIGHT;
+const MIN_ROW_HEIGHT = DAY_NUMBER_HEIGHT + 2 * LANE_HEIGHT;
 const MIN_CELL_WIDTH_FOR_TIMES = 132;
 
 /** The tablet's month, which fills its container and shows the titles of the items. */

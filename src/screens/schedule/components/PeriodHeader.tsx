@@ -4,22 +4,27 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
+import { useLayout } from '../../../hooks/useLayout';
 import { colors, spacing } from '../../../styles/theme';
 import { getWeekRange } from '../../../utils/calendarDates';
 import { type Direction, getAdjacentDate, type PagedView } from '../periods';
 import { useScheduleContext } from '../ScheduleContext';
 
+const MIN_WIDTH_FOR_MONTH_NAMES = 375;
+
 /** The title of the visible month, week or day, with the buttons that page through them. */
 export function PeriodHeader({ view }: { view: PagedView }): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatDateKey } = useDates();
+  const { width } = useLayout();
   const { selectedDate, today, selectDate, status } = useScheduleContext();
 
   function getTitle(): string {
     if (view === 'month') return formatDateKey(selectedDate, 'yearMonth');
     if (view === 'hour') return formatDateKey(selectedDate);
     const { from, to } = getWeekRange(selectedDate);
-    return t('range', { start: formatDateKey(from, 'monthDay'), end: formatDateKey(to, 'monthDay') });
+    const style = width < MIN_WIDTH_FOR_MONTH_NAMES ? 'numeric' : 'monthDay';
+    return t('range', { start: formatDateKey(from, style), end: formatDateKey(to, style) });
   }
 
   function renderArrow(direction: Direction): ReactElement {

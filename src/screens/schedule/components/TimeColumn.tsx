@@ -6,6 +6,7 @@ import type { ScheduleItem } from '../../../services/sync/pendingSchedule';
 import { colors, spacing } from '../../../styles/theme';
 import {
   type CalendarDate,
+  getClockTime,
   getMidnight,
   MINUTES_PER_HOUR,
   shiftByMinutes,
@@ -18,6 +19,7 @@ import { GRID_FONT_SCALE, toPercentage } from './gridMetrics';
 
 const LINE_HEIGHT = 16;
 const BLOCK_VERTICAL_INSET = 8;
+const MIN_WIDTH_FOR_END_TIME = 88;
 
 interface TimeColumnProps {
   date: CalendarDate;
@@ -25,9 +27,16 @@ interface TimeColumnProps {
   /** The start of each hour. Pressing an empty hour adds an item there. */
   slotMinutes: number[];
   minuteHeight: number;
+  width: number;
 }
 
-export function TimeColumn({ date, blocks, slotMinutes, minuteHeight }: TimeColumnProps): ReactElement {
+export function TimeColumn({
+  date,
+  blocks,
+  slotMinutes,
+  minuteHeight,
+  width,
+}: TimeColumnProps): ReactElement {
   const { addItem } = useScheduleContext();
   return (
     <View style={styles.column}>
@@ -47,19 +56,19 @@ export function TimeColumn({ date, blocks, slotMinutes, minuteHeight }: TimeColu
         ))}
       </View>
       {blocks.map((block) => (
-        <ItemBlock key={block.item.id} block={block} minuteHeight={minuteHeight} />
+        <ItemBlock key={block.item.id} block={block} minuteHeight={minuteHeight} dayWidth={width} />
       ))}
     </View>
   );
 }
 
-function ItemBlock({
-  block,
-  minuteHeight,
-}: {
+interface ItemBlockProps {
   block: TimeBlock<ScheduleItem>;
   minuteHeight: number;
-}): ReactElement {
+  dayWidth: number;
+}
+
+function ItemBlock({ block, minuteHeight, dayWidth }: ItemBlockProps): ReactElement {
   const { item, startMinute, endMinute, columnIndex, columnSpan, columnCount } = block;
   const { openItem } = useScheduleContext();
   const { period, accessibilityLabel } = useItemText(item);
@@ -90,7 +99,9 @@ function ItemBlock({
         </Text>
         {lineCount > 1 && (
           <Text {...textProps} numberOfLines={1} style={styles.period}>
-            {period}
+            {(dayWidth * columnSpan) / columnCount < MIN_WIDTH_FOR_END_TIME
+              ? getClockTime(item.start)
+              : period}
           </Text>
         )}
       </View>

@@ -22,6 +22,7 @@ import { TimeColumn } from './TimeColumn';
 
 const HOUR_START_MINUTES = Array.from({ length: 24 }, (_, hour) => hour * MINUTES_PER_HOUR);
 const LABEL_HEIGHT = 18;
+const VISIBLE_PAST_MINUTES = 2 * MINUTES_PER_HOUR;
 
 interface TimeGridProps {
   range: DateRange;
@@ -34,20 +35,26 @@ interface TimeGridProps {
  */
 export function TimeGrid({ range, hourHeight }: TimeGridProps): ReactElement {
   const { items, status, now, today } = useScheduleContext();
-  const { height, onLayout } = useMeasuredSize();
+  const { width, height, onLayout } = useMeasuredSize();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const minuteHeight = hourHeight / MINUTES_PER_HOUR;
   const columns = listDates(range).map((date) => ({ date, blocks: getTimeBlocks(items, date) }));
   const todayIndex = columns.findIndex(({ date }) => date === today);
   const currentMinute = countMinutesBetween(getMidnight(today), now);
 
+  const labelledMinutes = HOUR_START_MINUTES.slice(1).filter(
+    (minute) => todayIndex === -1 || Math.abs(minute - currentMinute) * minuteHeight >= LABEL_HEIGHT,
+  );
+
   const scrollToItems = useEffectEvent(() => {
     const isOnlyToday = columns.length === 1 && todayIndex === 0;
     const blocks = columns.flatMap((column) => column.blocks);
     const minute = isOnlyToday
-      ? Math.max(currentMinute - MINUTES_PER_HOUR, 0)
+      ? currentMinute - VISIBLE_PAST_MINUTES
       : getFirstVisibleMinute(blocks, height / minuteHeight);
-    scrollView.current?.scrollTo({ y: minute * minuteHeight, animated: false });
+    // The top edge lies between two hours, where it cuts no label.
+    const halfHour = Math.round(minute / MINUTES_PER_HOUR) - 0.5;
+    scrollView.current?.scrollTo({ y: Math.max(halfHour * hourHeight, 0), animated: false });
   });
   // A later change to the items must not move the grid under the user's finger.
   const isMeasured = height > 0;
@@ -63,7 +70,7 @@ export function TimeGrid({ range, hourHeight }: TimeGridProps): ReactElement {
         contentContainerStyle={styles.content}
       >
         <View aria-hidden style={styles.gutter}>
-          {HOUR_START_MINUTES.slice(1).map((minute) => (
+          {labelledMinutes.map((minute) => (
             <Text
               key={minute}
               variant="caption"
@@ -80,6 +87,7 @@ export function TimeGrid({ range, hourHeight }: TimeGridProps): ReactElement {
           <TimeColumn
             key={column.date}
             {...column}
+            width={(width - TIME_GUTTER_WIDTH) / columns.length}
             slotMinutes={HOUR_START_MINUTES}
             minuteHeight={minuteHeight}
           />

@@ -12,7 +12,7 @@ const MIN_BLOCK_MINUTES = 30;
 const SCROLL_MARGIN_MINUTES = 30;
 const DEFAULT_FIRST_MINUTE = 12 * 60;
 /** The median start is scrolled to no lower than this fraction of the viewport. */
-const MEDIAN_POSITION = 0.6;
+const MEDIAN_POSITION = 0.5;
 
 export type TimeBlock<T> = MinuteInterval & ColumnPosition & { item: T };
 

@@ -17,7 +17,7 @@ import { WeekStrip } from '../components/WeekStrip';
 import { getWeekRows } from '../layout/agendaRows';
 import { useScheduleContext } from '../ScheduleContext';
 
-const HOUR_HEIGHT = 60;
+const HOUR_HEIGHT = 56;
 
 export function WeekView(): ReactElement {
   const { isTablet } = useLayout();
