@@ -1,4 +1,4 @@
-import { getMonthStart, getWeekRange, shiftByDays } from '../src/utils/calendarDates';
+import { getMonthStart, getWeekRange, listDates, shiftByDays } from '../src/utils/calendarDates';
 import { formatDateKey } from '../src/utils/dates';
 import { viewports } from './support/config';
 import { chooseFile, readSharedFile, submitReset } from './support/data';
@@ -129,6 +129,38 @@ test('an item added on another device appears without a refresh', async ({ app, 
   await expect(app.page.getByText('Nothing in the next 90 days')).toBeVisible();
   await createItem(account, getSchoolDate(2), { title: 'Open day' });
   await expect(getItemButtons(app, 'Open day')).toBeVisible();
+});
+
+test('a swipe pages the hour view, and an empty hour opens the editor on that day', async ({
+  app,
+  account,
+}) => {
+  await app.openStaffTab(account, 'Schedule');
+  await app.getButton('Next month').click();
+  await openView(app, 'hour');
+  const secondDay = shiftByDays(getMonthStart(getSchoolDate(), 1), 1);
+  await app.page.mouse.move(320, 600);
+  await app.page.mouse.down();
+  await app.page.mouse.move(120, 600, { steps: 8 });
+  await app.page.mouse.up();
+  await expect(app.page.getByRole('heading', { name: formatDateKey(secondDay, 'en') })).toBeVisible();
+
+  const hourLabel = await app.page.getByText('15:00', { exact: true }).boundingBox();
+  await app.page.mouse.click(200, (hourLabel?.y ?? 0) + 30);
+  await expect(app.getField('Start date')).toHaveValue(secondDay);
+  await expect(app.getField('Start time')).toHaveValue('15:00');
+});
+
+test("the phone's week scrolls to the day that is chosen in its strip", async ({ app, account }) => {
+  const { from, to } = getWeekRange(getSchoolDate(7));
+  for (const date of listDates({ from, to })) await createItem(account, date, { title: date });
+  await app.openStaffTab(account, 'Schedule');
+  await openView(app, 'week');
+  await app.getButton('Next week').click();
+  for (const date of [to, from]) {
+    await app.page.getByRole('button', { name: new RegExp(`^${formatDateKey(date, 'en')}, `) }).click();
+    await expect(getItemButtons(app, date)).toBeInViewport();
+  }
 });
 
 test.describe('on a tablet', () => {

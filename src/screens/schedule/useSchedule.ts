@@ -2,7 +2,7 @@ import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanst
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { fetchSchedule } from '../../services/api/schedule';
+import { fetchSchedule, RANGE_QUERY_KEY } from '../../services/api/schedule';
 import type { ScheduleResponse } from '../../services/api/schema';
 import { applyScheduleRequest, type ScheduleItem } from '../../services/sync/pendingSchedule';
 import { isWaiting } from '../../services/sync/queueEntry';
@@ -15,8 +15,6 @@ import {
 } from '../../utils/calendarDates';
 import { DAY_MS } from '../../utils/dates';
 import { intersectsRange } from '../../utils/scheduleItems';
-
-const RANGE_QUERY_KEY = ['schedule', 'range'];
 
 export interface Schedule {
   /** The server's items with the waiting edits applied. */

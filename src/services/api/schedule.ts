@@ -12,6 +12,9 @@ import type {
   SeriesScope,
 } from './schema';
 
+/** The prefix of the calendar's query keys, each of which ends with its `DateRange`. */
+export const RANGE_QUERY_KEY = ['schedule', 'range'];
+
 type ItemIdentity = Pick<ScheduleItemResponse, 'id' | 'title'>;
 
 export async function fetchSchedule(range: DateRange): Promise<ScheduleResponse> {

@@ -1,6 +1,12 @@
 import { createScheduleItem } from '../../../dev/testing/apiRecords';
-import { buildCreateItemRequest, buildDeleteItemRequest, buildUpdateItemRequest } from '../api/schedule';
-import { applyScheduleRequest } from './pendingSchedule';
+import { queryClient } from '../api/queryClient';
+import {
+  RANGE_QUERY_KEY,
+  buildCreateItemRequest,
+  buildDeleteItemRequest,
+  buildUpdateItemRequest,
+} from '../api/schedule';
+import { applyScheduleRequest, cacheSavedScheduleRequest } from './pendingSchedule';
 
 const createSeriesRequest = buildCreateItemRequest({
   title: 'Maths',
@@ -65,4 +71,14 @@ test('the following scope of a single item does not reach other single items', (
   expect(applyScheduleRequest([item, otherItem], buildDeleteItemRequest(item, 'following'))).toEqual([
     otherItem,
   ]);
+});
+
+test('a saved edit is in the cache before any refetch, and is no longer waiting', () => {
+  const queryKey = [...RANGE_QUERY_KEY, { from: '2027-01-01', to: '2027-01-31' }];
+  queryClient.setQueryData(queryKey, { items: [first], holidays: [] });
+  cacheSavedScheduleRequest(buildUpdateItemRequest(first, { title: 'Review' }, 'this'));
+  expect(queryClient.getQueryData(queryKey)).toMatchObject({
+    items: [{ title: 'Review', isWaiting: false }],
+  });
+  queryClient.clear();
 });

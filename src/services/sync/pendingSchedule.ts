@@ -10,8 +10,14 @@ import {
   shiftByMinutes,
 } from '../../utils/calendarDates';
 import type { ItemTimes } from '../../utils/scheduleItems';
-import { parseItemPath } from '../api/schedule';
-import type { ScheduleItemCreate, ScheduleItemResponse, ScheduleItemUpdate } from '../api/schema';
+import { queryClient } from '../api/queryClient';
+import { parseItemPath, RANGE_QUERY_KEY } from '../api/schedule';
+import type {
+  ScheduleItemCreate,
+  ScheduleItemResponse,
+  ScheduleItemUpdate,
+  ScheduleResponse,
+} from '../api/schema';
 import type { QueueRequest } from './queueEntry';
 
 export type ScheduleItem = ScheduleItemResponse & {
@@ -76,4 +82,14 @@ export function applyScheduleRequest(items: ScheduleItem[], request: QueueReques
       ? { ...item, ...changes, ...(isMoved && getMovedTimes(item, anchor, changes)), isWaiting: true }
       : item,
   );
+}
+
+/** Keeps a saved edit visible from the moment that it leaves the queue until a refetch succeeds. */
+export function cacheSavedScheduleRequest(request: QueueRequest): void {
+  if (request.kind !== 'schedule') return;
+  queryClient.setQueriesData<ScheduleResponse>({ queryKey: RANGE_QUERY_KEY }, (data) => {
+    if (!data) return data;
+    const items = applyScheduleRequest(data.items, request).map((item) => ({ ...item, isWaiting: false }));
+    return { ...data, items };
+  });
 }

@@ -15,6 +15,7 @@ import {
   type WallClock,
 } from '../../../utils/calendarDates';
 import type { ItemTimes } from '../../../utils/scheduleItems';
+import { createTextSchema } from '../../../utils/textSchema';
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_CATEGORY_LENGTH = 50;
@@ -27,10 +28,6 @@ const DEFAULT_SERIES_WEEKS = 12;
 /** `start` and `end` keep their times while `allDay` is on, so that switching it off restores them. */
 export type ItemFormValues = z.infer<ReturnType<typeof createItemSchema>>;
 export type ItemFields = Required<ScheduleItemUpdate>;
-
-function createTextSchema(max: number): z.ZodString {
-  return z.string().trim().max(max, i18n.t('validation.tooLong', { max }));
-}
 
 function isYearInRange(dateTime: string): boolean {
   const year = Number(dateTime.split('-')[0]);
