@@ -1,6 +1,7 @@
 """Keys for matching and sorting Japanese text."""
 
 import unicodedata
+from functools import lru_cache
 
 KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
 SMALL_TO_LARGE_KANA = str.maketrans("ぁぃぅぇぉっゃゅょゎゕゖ", "あいうえおつやゆよわかけ")
@@ -24,6 +25,7 @@ def create_matching_key(text: str) -> str:
     return "".join(unicodedata.normalize("NFKC", text).casefold().translate(KATAKANA_TO_HIRAGANA).split())
 
 
+@lru_cache(maxsize=32_768)
 def create_sort_key(text: str) -> str:
     """Return a key whose code point order is Japanese dictionary order.
 

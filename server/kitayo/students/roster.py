@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, select
+from sqlalchemy import Executable, select
 from sqlalchemy.orm import Session
 
 from kitayo.core.database import is_any_of
@@ -26,13 +26,12 @@ def read_roster(
     if student_ids is not None:
         conditions.append(is_any_of(Student.id, student_ids))
 
-    # Plain rows, because ORM instances take several times as long to load for a large roster.
     session.flush()
-    student_rows = session.execute(select(Student.__table__).where(*conditions)).mappings().all()
+    student_rows = _fetch_dicts(session, select(Student.__table__).where(*conditions))
     guardian_query = select(Guardian.__table__).join(Student).where(*conditions).order_by(Guardian.position)
     guardians_by_student_id: dict[UUID, list[dict[str, Any]]] = defaultdict(list)
-    for row in session.execute(guardian_query).mappings():
-        guardians_by_student_id[row["student_id"]].append(dict(row))
+    for row in _fetch_dicts(session, guardian_query):
+        guardians_by_student_id[row["student_id"]].append(row)
 
     students = [_build_response(row, guardians_by_student_id[row["id"]], school, now) for row in student_rows]
     return sorted(students, key=lambda student: (student.sort_key, student.name, student.student_no or ""))
@@ -51,8 +50,15 @@ def get_roster_entry(session: Session, school: School, student_id: UUID, now: da
     return student
 
 
+def _fetch_dicts(session: Session, statement: Executable) -> list[dict[str, Any]]:
+    """Return plain dicts, which load faster than ORM instances or row mappings for a large roster."""
+    result = session.connection().execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
 def _build_response(
-    row: RowMapping, guardians: list[dict[str, Any]], school: School, now: datetime
+    row: dict[str, Any], guardians: list[dict[str, Any]], school: School, now: datetime
 ) -> StudentResponse:
     has_arrived = row["last_event_type"] == EventType.ARRIVE
     expires_at = get_presence_expiry(row["last_event_at"], school.zone) if has_arrived else None
