@@ -73,7 +73,10 @@ export function KioskScreen(): ReactElement {
 
   function renderRoster(): ReactElement {
     if (status === 'loading') return <StudentGridSkeleton />;
-    if (status === 'error') return <ErrorState message={t('loadFailed')} onRetry={() => refreshRoster()} />;
+    if (status === 'error')
+      return (
+        <ErrorState title={t('loadFailed')} message={t('loadFailedHint')} onRetry={() => refreshRoster()} />
+      );
     if (roster.activeStudents.length === 0) {
       const action = { label: t('emptyAction'), icon: 'lock', onPress: () => setIsPinVisible(true) } as const;
       return (
@@ -108,7 +111,10 @@ export function KioskScreen(): ReactElement {
       onStartShouldSetResponderCapture={observeTouch}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <KioskHeader presentCount={roster.presentCount} onExit={() => setIsPinVisible(true)} />
+      <KioskHeader
+        presentCount={status === 'ready' ? roster.presentCount : null}
+        onExit={() => setIsPinVisible(true)}
+      />
       <SyncBanner locked />
       {renderRoster()}
       {checkIn.outcome && <OutcomeToast outcome={checkIn.outcome} />}

@@ -1,7 +1,8 @@
 import type { StudentResponse } from '../../services/api/schema';
-import { getInitial, type Initial } from '../../utils/kana';
+import { getInitial, type Initial, INITIALS } from '../../utils/kana';
 
 export interface KioskRoster {
+  /** In the order of the letter bar. */
   activeStudents: StudentResponse[];
   studentsByInitial: Map<Initial, StudentResponse[]>;
   /** The students whose name another active student has too. Their tiles show the student number. */
@@ -10,12 +11,12 @@ export interface KioskRoster {
 }
 
 export function buildKioskRoster(students: StudentResponse[]): KioskRoster {
-  const activeStudents = students.filter(({ active }) => active);
   const studentsByInitial = new Map<Initial, StudentResponse[]>();
   const idsByName = new Map<string, string>();
   const namesakeIds = new Set<string>();
 
-  for (const student of activeStudents) {
+  for (const student of students) {
+    if (!student.active) continue;
     const initial = getInitial(student.reading || student.name);
     const group = studentsByInitial.get(initial) ?? [];
     group.push(student);
@@ -27,6 +28,7 @@ export function buildKioskRoster(students: StudentResponse[]): KioskRoster {
     idsByName.set(name, student.id);
   }
 
+  const activeStudents = INITIALS.flatMap((initial) => studentsByInitial.get(initial) ?? []);
   const presentCount = activeStudents.filter(({ presence }) => presence === 'in').length;
   return { activeStudents, studentsByInitial, namesakeIds, presentCount };
 }

@@ -12,7 +12,8 @@ import { useSchoolStore } from '../../../store/schoolStore';
 import { colors, spacing } from '../../../styles/theme';
 
 interface KioskHeaderProps {
-  presentCount: number;
+  /** Null until the roster has loaded. */
+  presentCount: number | null;
   onExit: () => void;
 }
 
@@ -23,7 +24,7 @@ export function KioskHeader({ presentCount, onExit }: KioskHeaderProps): ReactEl
   const schoolName = useSchoolStore((state) => state.school?.name);
   const { formatTime, formatDate } = useDates();
   const now = useNow();
-  const presentText = t('presentCount', { count: presentCount });
+  const presentText = presentCount === null ? null : t('presentCount', { count: presentCount });
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md, paddingHorizontal: gutter }]}>
@@ -38,12 +39,12 @@ export function KioskHeader({ presentCount, onExit }: KioskHeaderProps): ReactEl
           {schoolName}
         </Text>
         <Text variant={isTablet ? 'body' : 'caption'} muted numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {isTablet ? t('prompt') : `${formatTime(now)} ・ ${presentText}`}
+          {isTablet ? t('prompt') : [formatTime(now), presentText].filter(Boolean).join(' ・ ')}
         </Text>
       </View>
       {isTablet && (
         <>
-          <Badge tone="success" label={presentText} />
+          {presentText && <Badge tone="success" label={presentText} />}
           <View style={styles.clock}>
             <Text variant="display" maxFontSizeMultiplier={1.2}>
               {formatTime(now)}
