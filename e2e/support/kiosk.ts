@@ -1,7 +1,14 @@
 import { expect, type Locator } from '@playwright/test';
 
 import type { EventType } from '../../src/services/api/schema';
+import { shiftByDays } from '../../src/utils/calendarDates';
+import { DEFAULT_TIME_ZONE, toDateKey } from '../../src/utils/dates';
 import type { App } from './app';
+
+/** Returns a time in Tokyo, `dayOffset` days from today. */
+export function getSchoolTime(dayOffset: number, time: string): string {
+  return `${shiftByDays(toDateKey(Date.now(), DEFAULT_TIME_ZONE), dayOffset)}T${time}:00+09:00`;
+}
 
 export function getTile(app: App, name: string): Locator {
   return app.page.getByRole('button', { name: `${name}, ` });
@@ -10,8 +17,11 @@ export function getTile(app: App, name: string): Locator {
 /** Holds the device's timers, so that a slow machine cannot miss the 3-second confirmation or the toast. */
 export async function withPausedClock(app: App, action: () => Promise<void>): Promise<void> {
   const { page } = app;
-  await page.clock.install({ time: await page.evaluate(() => Date.now()) });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  const now = await page.evaluate(() => Date.now());
+  // pauseAt refuses a time in the past, so the time is fixed until the clock is paused.
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
   await action();
   await page.clock.resume();
 }

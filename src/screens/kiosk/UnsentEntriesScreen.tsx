@@ -84,7 +84,7 @@ export function UnsentEntriesScreen(): ReactElement {
         entry={row}
         onResend={() => resendEntry(row).catch(showStorageError)}
         onReassign={() => setEntryToReassign(row)}
-        onDiscard={() => discard(row).catch(showStorageError)}
+        onDiscard={() => void discard(row).catch(showStorageError)}
       />
     );
   }

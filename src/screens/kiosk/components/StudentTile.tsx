@@ -10,7 +10,12 @@ import { colors, radius, shadows, spacing } from '../../../styles/theme';
 
 export const TILE_HEIGHT = 136;
 export const TILE_MARGIN = 6;
-const MAX_LARGE_NAME_LENGTH = 7;
+const MAX_LARGE_NAME_WIDTH = 7.5;
+
+/** Estimates the width of `text` in full-width characters. */
+function estimateTextWidth(text: string): number {
+  return [...text].reduce((width, character) => width + (character <= '~' ? 0.55 : 1), 0);
+}
 
 /** Every prop is a primitive or a stable function, so a tap re-renders only the tapped tile. */
 interface StudentTileProps extends Pick<
@@ -49,7 +54,7 @@ export const StudentTile = memo(function StudentTile({
           {reading}
         </Text>
         <Text
-          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : largeNameVariant}
+          variant={estimateTextWidth(name) > MAX_LARGE_NAME_WIDTH ? 'subheading' : largeNameVariant}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >

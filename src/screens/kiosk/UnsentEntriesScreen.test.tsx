@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createStudent } from '../../../dev/testing/apiRecords';
+import { renderWithProviders } from '../../../dev/testing/render';
+import { createErrorResponse, startTestSession, stubApi } from '../../../dev/testing/session';
+import { buildCheckInRequest } from '../../services/api/events';
+import { flushQueue } from '../../services/sync/queueSender';
+import { addEntry } from '../../store/queueStore';
+import { UnsentEntriesScreen } from './UnsentEntriesScreen';
+
+const student = createStudent({ name: 'Aoki' });
+
+async function press(name: string) {
+  // A confirmation dialog renders after the screen, so its button is the last match.
+  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await startTestSession({ students: [student] });
+  stubApi(() => createErrorResponse(422, 'time_in_future'));
+  await addEntry(buildCheckInRequest(student, 'leave', new Date('2027-01-12T19:05:00+09:00')));
+  await flushQueue();
+  await renderWithProviders(<UnsentEntriesScreen />);
+});
+
+test('a refused tap shows the student, the time of the tap and the reason', () => {
+  expect(screen.getByText('Aoki')).toBeOnTheScreen();
+  expect(screen.getByText('Departure ・ Jan 12 19:05')).toBeOnTheScreen();
+  expect(screen.getByText(/^The time is in the future/)).toBeOnTheScreen();
+});
+
+test('a resent entry leaves the list once it is saved', async () => {
+  stubApi(() => ({ status: 201, data: { student } }));
+  await press('Resend');
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test('an entry is discarded only after a confirmation', async () => {
+  await press('Discard');
+  await press('Cancel');
+  expect(screen.getByText('Aoki')).toBeOnTheScreen();
+
+  await press('Discard');
+  await press('Discard');
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});
