@@ -84,3 +84,20 @@ test('loading, error and empty', async ({ app, account, saveScreenshot }) => {
   await expect(app.page.getByText(app.t('kiosk:emptyTitle'))).toBeVisible();
   await saveScreenshot('kiosk-empty');
 });
+
+test('smallest phone', async ({ app, demoAccount, saveScreenshot }) => {
+  test.skip(app.isTablet);
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.openKiosk(demoAccount);
+  const tile = app.page.getByRole('button', { name: `, ${app.t('kiosk:absent')}` }).first();
+  await expect(tile).toBeVisible();
+  await saveScreenshot('kiosk-small');
+  await withPausedClock(app, async () => {
+    await tile.click();
+    await saveScreenshot('kiosk-small-confirm');
+    await app.getButton(app.t('kiosk:cancel')).click();
+    await saveScreenshot('kiosk-small-not-recorded');
+  });
+  await app.getButton(app.t('kiosk:exit')).click();
+  await saveScreenshot('kiosk-small-pin');
+});

@@ -1,6 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,8 +39,8 @@ const SIGNAGE_RETURN_DELAY_MS = 3 * SECOND_MS;
 export function KioskScreen(): ReactElement {
   const { t } = useTranslation('kiosk');
   const insets = useSafeAreaInsets();
-  const students = useRosterStore((state) => state.students);
-  const status = useRosterStore((state) => state.status);
+  // The grid renders at a lower priority, here and in the filter reset below, so that the toast appears first.
+  const { students, status } = useDeferredValue(useRosterStore());
   const returnsToSignage = useLockStore((state) => state.mode === 'signageCheckIn');
   const roster = useMemo(() => buildKioskRoster(students), [students]);
   const grid = useRef<FlashListRef<StudentResponse>>(null);
@@ -47,7 +55,7 @@ export function KioskScreen(): ReactElement {
   }
 
   const checkIn = useCheckIn(() => {
-    if (initial) selectInitial(null);
+    if (initial) startTransition(() => selectInitial(null));
     setIsFinished(true);
   });
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,12 @@ function useGridLayout(): { columnCount: number; paddingHorizontal: number } {
   return { columnCount, paddingHorizontal: gutter - TILE_MARGIN };
 }
 
-export function StudentGrid({ ref, students, namesakeIds, onSelect }: StudentGridProps): ReactElement {
+export const StudentGrid = memo(function StudentGrid({
+  ref,
+  students,
+  namesakeIds,
+  onSelect,
+}: StudentGridProps): ReactElement {
   const { columnCount, paddingHorizontal } = useGridLayout();
   const insets = useSafeAreaInsets();
   return (
@@ -53,7 +58,7 @@ export function StudentGrid({ ref, students, namesakeIds, onSelect }: StudentGri
       )}
     />
   );
-}
+});
 
 export function StudentGridSkeleton(): ReactElement {
   const { t } = useTranslation();
