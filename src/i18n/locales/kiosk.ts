@@ -25,8 +25,8 @@ export const kiosk = defineLocale({
       arrive: '{{time}} に入室',
       leave: '{{time}} に退室',
       duplicate: 'もう きろくしてあるよ',
-      notRecorded: 'きろくしていません。もういちど タッチしてね',
-      storageFailed: 'きろくできませんでした。せんせいを よんでね',
+      notRecorded: 'きろくしていません\nもういちど タッチしてね',
+      storageFailed: 'きろくできませんでした\nせんせいを よんでね',
     },
     pin: {
       title: 'PINを入力してください',

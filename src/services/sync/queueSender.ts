@@ -4,6 +4,7 @@ import { apiClient } from '../api/client';
 import { ApiError, toApiError } from '../api/errors';
 import { logStorageError } from '../storage/storedValue';
 import { getBackoffMs } from './backoff';
+import { cacheSavedScheduleRequest } from './pendingSchedule';
 import { isWaiting, type QueueEntry } from './queueEntry';
 import { applySavedRequest } from './rosterSync';
 import { refreshTopic } from './topics';
@@ -108,6 +109,7 @@ async function finishEntry(entry: QueueEntry, data: unknown): Promise<void> {
   serverErrorCounts.delete(entry.id);
   if (entry.accountId !== getAccountId()) return deleteEntry(entry);
 
+  cacheSavedScheduleRequest(entry.request);
   // Both stores change in the same tick, so that no render shows the change twice or not at all.
   // If the stored row cannot be deleted, it is resent after a restart, which changes nothing.
   await Promise.all([applySavedRequest(entry.request, data), deleteEntry(entry)]).catch(logStorageError);

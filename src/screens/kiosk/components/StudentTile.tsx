@@ -10,6 +10,8 @@ import { colors, radius, shadows, spacing } from '../../../styles/theme';
 
 export const TILE_HEIGHT = 136;
 export const TILE_MARGIN = 6;
+// On a narrower screen, the arrival time would cover the grade.
+const MIN_SCREEN_WIDTH_FOR_TIME = 360;
 const MAX_LARGE_NAME_WIDTH = 7.5;
 
 /** Estimates the width of `text` in full-width characters. */
@@ -35,7 +37,7 @@ export const StudentTile = memo(function StudentTile({
   onPress,
 }: StudentTileProps): ReactElement {
   const { t } = useTranslation('kiosk');
-  const { isTablet } = useLayout();
+  const { isTablet, width } = useLayout();
   const { formatTime } = useDates();
   const numberText = studentNo ? t('studentNo', { studentNo }) : null;
   const isPresent = presenceSince !== null;
@@ -71,7 +73,7 @@ export const StudentTile = memo(function StudentTile({
           {grade}
         </Text>
         <Badge
-          label={stateText}
+          label={isPresent && width < MIN_SCREEN_WIDTH_FOR_TIME ? t('present') : stateText}
           tone={isPresent ? 'success' : 'neutral'}
           icon={isPresent ? 'check' : undefined}
           solid={isPresent}
