@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,16 +19,45 @@ const icons: Record<Tone, IconName> = {
 };
 
 export function Toast({ message, tone = 'success' }: ToastOptions): ReactElement {
+  return (
+    <ToastFrame icon={icons[tone]} iconBackground={tones[tone].accent} bottomOffset={BOTTOM_OFFSET}>
+      <Text variant="label" color={colors.onPrimary} style={styles.message}>
+        {message}
+      </Text>
+    </ToastFrame>
+  );
+}
+
+interface ToastFrameProps {
+  icon: IconName;
+  iconBackground: string;
+  iconDiameter?: number;
+  /** The distance from the bottom of the safe area. */
+  bottomOffset: number;
+  children: ReactNode;
+}
+
+/** The floating dark pill. Touches pass through it. */
+export function ToastFrame({
+  icon,
+  iconBackground,
+  iconDiameter = 30,
+  bottomOffset,
+  children,
+}: ToastFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}>
       <View role="status" style={styles.toast}>
-        <View style={[styles.icon, { backgroundColor: tones[tone].accent }]}>
-          <Icon name={icons[tone]} size={13} color={colors.onPrimary} />
+        <View
+          style={[
+            styles.icon,
+            { width: iconDiameter, height: iconDiameter, backgroundColor: iconBackground },
+          ]}
+        >
+          <Icon name={icon} size={iconDiameter * 0.4} color={colors.onPrimary} />
         </View>
-        <Text variant="label" color={colors.onPrimary} style={styles.message}>
-          {message}
-        </Text>
+        {children}
       </View>
     </View>
   );
@@ -47,12 +76,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     maxWidth: '100%',
-    padding: spacing.sm + 2,
+    padding: spacing.md,
     paddingRight: spacing.xl,
-    borderRadius: 26,
+    borderRadius: spacing.xxl,
     backgroundColor: colors.surfaceInverse,
     ...shadows.floating,
   },
-  icon: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  icon: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   message: { flexShrink: 1, maxWidth: 520 },
 });

@@ -30,4 +30,5 @@ export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
+export { ToastFrame } from './Toast';
 export { Touchable } from './Touchable';
