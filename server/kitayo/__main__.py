@@ -1,6 +1,7 @@
 """The command line: python -m kitayo COMMAND."""
 
 import argparse
+import gc
 import getpass
 import sys
 
@@ -68,8 +69,12 @@ def run_serve(host: str, port: int) -> None:
     settings = Settings()
     require_current_schema(settings.database_url)
     configure_logging()
+    app = create_app(settings)
+    # Otherwise every full garbage collection rescans the objects created at import, which doubles the time
+    # of a large roster's response.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings),
+        app,
         host=host,
         port=port,
         log_config=None,
