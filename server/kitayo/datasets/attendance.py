@@ -7,12 +7,10 @@ from sqlalchemy.orm import Session
 
 from kitayo.attendance.models import AttendanceEvent, EventSource
 from kitayo.attendance.presence import recompute_presence
-from kitayo.core.device_time import MAX_DEVICE_CLOCK_LEAD
-from kitayo.datasets.dates import parse_date
 from kitayo.datasets.definition import DatasetDefinition, ExportRows
 from kitayo.datasets.export_queries import STUDENT_ORDER, stream_rows
 from kitayo.datasets.fields import CsvField
-from kitayo.datasets.history import import_history
+from kitayo.datasets.history import import_history, parse_record_time
 from kitayo.datasets.job import ImportJob
 from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
 from kitayo.datasets.student_index import StudentIndex, create_cached_key
@@ -36,18 +34,11 @@ def parse_event_type(cell: str) -> str:
 
 def import_attendance(job: ImportJob) -> None:
     index = StudentIndex(job.session, job.school.id)
-    zone, latest_time = job.school.zone, job.now + MAX_DEVICE_CLOCK_LEAD
 
     def parse_row(row: Row) -> tuple[object, ...]:
         student_id = index.match_row(row)
         event_type = row.parse_required(CsvField.TYPE, parse_event_type)
-        cell = row.parse_required(CsvField.AT, parse_date)
-        if not cell.has_time:
-            raise InvalidRowError(RowErrorCode.TIME_REQUIRED, CsvField.AT)
-        at = cell.to_instant(zone)
-        if at > latest_time:
-            raise InvalidRowError(RowErrorCode.FUTURE_TIME, CsvField.AT)
-        return student_id, at, event_type
+        return student_id, parse_record_time(job, row, requires_time=True), event_type
 
     student_ids = import_history(
         job,

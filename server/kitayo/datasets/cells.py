@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Callable
+from functools import lru_cache
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
@@ -10,12 +11,16 @@ from pydantic import TypeAdapter, ValidationError
 from kitayo.core.addresses import normalize_address
 from kitayo.core.text import create_matching_key
 from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
-from kitayo.students.schemas import StudentName, StudentNo
+from kitayo.students.schemas import MAX_STUDENT_NO_LENGTH, StudentName, StudentNo
 
 TRUE_WORDS = "true 1 yes y on はい ○ ◯ 〇 ✓ あり 有 する 終日 在籍 休校"
 FALSE_WORDS = "false 0 no n off いいえ × ✕ なし 無 しない 退会 退塾 休会"
 BOOLEANS = dict.fromkeys(TRUE_WORDS.split(), True) | dict.fromkeys(FALSE_WORDS.split(), False)
 SUMMARY_LABELS = frozenset({"合計", "小計", "総計", "total", "subtotal"})
+# Values such as grades and reasons repeat from row to row.
+CELL_CACHE_SIZE = 4096
+# An integer in a cell with a number format: 1,001 or 1001.0.
+FORMATTED_INTEGER = re.compile(r"([0-9]{1,3}(?:,[0-9]{3})+|[0-9]+)(?:\.0+)?")
 SCIENTIFIC_NOTATION = re.compile(r"[+-]?\d([.,]\d+)?[Ee]\+\d+")
 
 
@@ -23,6 +28,7 @@ def create_text_parser(field_type: Any) -> Callable[[str], str]:
     """Return a parser that applies the same rules as the API field of type `field_type`."""
     adapter: TypeAdapter[str] = TypeAdapter(field_type)
 
+    @lru_cache(maxsize=CELL_CACHE_SIZE)
     def parse_text(cell: str) -> str:
         try:
             return adapter.validate_python(cell)
@@ -39,10 +45,13 @@ _parse_name_text = create_text_parser(StudentName)
 
 
 def parse_student_no(cell: str) -> str:
+    if cell.isascii() and cell.isdigit() and len(cell) <= MAX_STUDENT_NO_LENGTH:
+        return cell
     student_no = _parse_student_no_text(_reject_summary_label(cell))
     if SCIENTIFIC_NOTATION.fullmatch(student_no):
         raise InvalidRowError(RowErrorCode.SCIENTIFIC_NOTATION)
-    return student_no
+    match = FORMATTED_INTEGER.fullmatch(student_no)
+    return match[1].replace(",", "") if match else student_no
 
 
 def parse_name(cell: str) -> str:

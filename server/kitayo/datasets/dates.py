@@ -4,7 +4,6 @@ import re
 import unicodedata
 from datetime import UTC, date, datetime, time, timedelta, timezone
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
 from kitayo.core.schemas import MAX_YEAR, MIN_YEAR
 from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
@@ -31,9 +30,6 @@ class DateCell(NamedTuple):
     value: datetime
     """Naive unless the cell states an offset. Midnight when the cell has no time."""
     has_time: bool
-
-    def to_instant(self, zone: ZoneInfo) -> datetime:
-        return self.value if self.value.tzinfo else self.value.replace(tzinfo=zone)
 
 
 def parse_date(cell: str, *, min_year: int = MIN_YEAR, default_date: date | None = None) -> DateCell:

@@ -1,7 +1,7 @@
 """Merges guardian rows into a student's stored guardians, for the students and contacts datasets."""
 
 from collections import Counter, defaultdict
-from collections.abc import Callable, Collection, Hashable, Sequence
+from collections.abc import Callable, Collection, Hashable
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated, NamedTuple
@@ -90,11 +90,11 @@ class GuardianImporter:
         for record in map(GuardianRecord._make, self._job.session.execute(statement.order_by("position"))):
             self._stored[record.student_id].append(record)
 
-    def import_rows(self, student_id: UUID, rows: Sequence[GuardianRow]) -> GuardianChanges:
+    def import_rows(self, student_id: UUID, rows: list[GuardianRow]) -> GuardianChanges:
         """Add or update one student's guardians. A guardian that the file omits is kept."""
         changes = GuardianChanges()
         stored = self._stored.get(student_id, [])
-        unmatched_rows = self._remove_repetitions(rows, changes)
+        unmatched_rows = self._remove_repetitions(rows, changes) if len(rows) > 1 else rows
         if stored:
             unmatched_rows = self._update_matches(stored, unmatched_rows, changes)
         opted_out_emails = {guardian.email.lower() for guardian in stored if not guardian.notify}
@@ -107,7 +107,7 @@ class GuardianImporter:
         self.writer.changed_rows += changes.updated
         return changes
 
-    def _remove_repetitions(self, rows: Sequence[GuardianRow], changes: GuardianChanges) -> list[GuardianRow]:
+    def _remove_repetitions(self, rows: list[GuardianRow], changes: GuardianChanges) -> list[GuardianRow]:
         distinct_rows: dict[Hashable, GuardianRow] = {}
         for row in rows:
             first_row = distinct_rows.setdefault(_get_identity(row), row)

@@ -1,15 +1,31 @@
 """Adds the point entries or attendance events of a file that are not stored yet."""
 
 from collections.abc import Iterable, Mapping, Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import case, func, insert, literal, select, true
 
 from kitayo.attendance.models import AttendanceEvent
+from kitayo.core.device_time import MAX_DEVICE_CLOCK_LEAD
 from kitayo.datasets.bulk import copy_rows, create_staging_table
+from kitayo.datasets.dates import parse_date
+from kitayo.datasets.fields import CsvField
 from kitayo.datasets.job import ImportJob
+from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
+from kitayo.datasets.table import Row
 from kitayo.points.models import PointEntry
+
+
+def parse_record_time(job: ImportJob, row: Row, *, requires_time: bool) -> datetime:
+    """Return the instant in the row's `at` cell, which like a device's time may be at most a day ahead."""
+    value, has_time = row.parse_required(CsvField.AT, parse_date)
+    if requires_time and not has_time:
+        raise InvalidRowError(RowErrorCode.TIME_REQUIRED, CsvField.AT)
+    at = (value if value.tzinfo else value.replace(tzinfo=job.school.zone)).astimezone(UTC)
+    if at - job.now > MAX_DEVICE_CLOCK_LEAD:
+        raise InvalidRowError(RowErrorCode.FUTURE_TIME, CsvField.AT)
+    return at
 
 
 def import_history(

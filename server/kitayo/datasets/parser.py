@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 from collections import Counter
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
@@ -18,8 +19,8 @@ DELIMITERS = (",", "\t", ";")
 HEADER_SEARCH_RECORD_COUNT = 30
 # The ZIP container of .xlsx and .numbers, and the compound file of .xls.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
-# A byte order mark is consumed by the codec.
-CODECS = {"utf_8": "utf_8_sig", "cp932": "cp932", "utf_16": "utf_16"}
+# In order of preference. Each codec consumes a byte order mark.
+CODECS = {"utf_8": "utf_8_sig", "utf_16": "utf_16", "cp932": "cp932"}
 
 
 class Record(NamedTuple):
@@ -58,13 +59,15 @@ def parse_csv_file(content: bytes, fields: Sequence[CsvField]) -> CsvFile:
 def _detect_encoding(content: bytes) -> str:
     if content.startswith(WORKBOOK_SIGNATURES):
         raise InvalidInputError(ErrorCode.CSV_IS_WORKBOOK, "file is a workbook, not CSV text", field="file")
-    # Unrestricted detection reads short cp932 files as Korean.
-    match = from_bytes(content, cp_isolation=list(CODECS), threshold=1.0, preemptive_behaviour=False).best()
-    if match is None or match.encoding not in CODECS:
-        raise InvalidInputError(
-            ErrorCode.CSV_ENCODING_UNSUPPORTED, "file is not UTF-8, cp932 or UTF-16 text", field="file"
-        )
-    return match.encoding
+    # Unrestricted detection reads short cp932 files as Korean, and its ranking reads UTF-8 "é" as cp932.
+    matches = from_bytes(content, cp_isolation=list(CODECS), threshold=math.inf, preemptive_behaviour=False)
+    valid_encodings = {encoding for match in matches for encoding in match.could_be_from_charset}
+    for encoding in CODECS:
+        if encoding in valid_encodings:
+            return encoding
+    raise InvalidInputError(
+        ErrorCode.CSV_ENCODING_UNSUPPORTED, "file is not UTF-8, cp932 or UTF-16 text", field="file"
+    )
 
 
 def _read_records(content: bytes, encoding: str, delimiter: str) -> Iterator[Record]:

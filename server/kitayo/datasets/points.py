@@ -8,11 +8,10 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from kitayo.datasets.cells import SCIENTIFIC_NOTATION, create_text_parser
-from kitayo.datasets.dates import parse_date
 from kitayo.datasets.definition import DatasetDefinition, ExportRows
 from kitayo.datasets.export_queries import STUDENT_ORDER, stream_rows
 from kitayo.datasets.fields import CsvField
-from kitayo.datasets.history import import_history
+from kitayo.datasets.history import import_history, parse_record_time
 from kitayo.datasets.job import ImportJob
 from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
 from kitayo.datasets.student_index import StudentIndex
@@ -44,13 +43,12 @@ def parse_amount(cell: str) -> int:
 
 def import_points(job: ImportJob) -> None:
     index = StudentIndex(job.session, job.school.id)
-    zone = job.school.zone
 
     def parse_row(row: Row) -> tuple[object, ...]:
         student_id = index.match_row(row)
         amount = row.parse_required(CsvField.AMOUNT, parse_amount)
         reason = row.parse_optional(CsvField.REASON, parse_reason) or ""
-        return student_id, row.parse_required(CsvField.AT, parse_date).to_instant(zone), amount, reason
+        return student_id, parse_record_time(job, row, requires_time=False), amount, reason
 
     student_ids = import_history(
         job,

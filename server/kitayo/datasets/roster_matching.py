@@ -87,6 +87,8 @@ class RosterMatcher:
     def _keep_one_name(self, rows: list[Row], stored: IndexedStudent | None) -> tuple[list[Row], str]:
         """Of rows that give one number to several names, keep the stored name's, or else the first's."""
         name_keys = [read_name_key(row) for row in rows]
+        if len(rows) == 1:
+            return rows, name_keys[0]
         if stored is not None and stored.name_key in name_keys:
             kept_key = stored.name_key
         else:

@@ -115,7 +115,8 @@ class StudentImporter:
 
         if record != stored:
             pending_rows = self._writer.changed_rows if stored else self._writer.new_rows
-            pending_rows.append((*record[:-1], json.dumps(record.expected_days)))
+            expected_days_json = json.dumps(record.expected_days) if record.expected_days else "{}"
+            pending_rows.append((*record[:-1], expected_days_json))
         if stored is None:
             job.report.created_count += 1
         elif record != stored or changes.created or changes.updated:

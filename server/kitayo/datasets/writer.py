@@ -26,6 +26,8 @@ def format_cell(value: CellValue) -> str:
 
 def unescape_cell(cell: str) -> str:
     """Undo `format_cell`, and the two notations that protect a number's leading zeros: '012 and ="012"."""
+    if not cell.startswith(("'", "=")):
+        return cell
     if cell.startswith("'") and (cell.startswith(ESCAPED_PREFIXES, 1) or cell[1:].isdigit()):
         return cell[1:]
     if cell.startswith('="') and cell.endswith('"') and cell[2:-1].isdigit():

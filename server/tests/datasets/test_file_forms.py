@@ -67,6 +67,13 @@ def test_one_row_file_is_decoded_in_its_own_encoding(name, header, encoding):
     assert [record.cells for record in file.read_records()] == [[f"髙{name}"]]
 
 
+@pytest.mark.parametrize("name", ["Zoë Bélö-Siçgîmü", "José", "Ñ", "Иван", "℃ µ", "é\x1b[0m\x07"])
+def test_utf8_that_is_also_valid_cp932_is_read_as_utf8(name):
+    file = parse_csv_file(f"name\n{name}".encode(), STUDENTS.fields)
+
+    assert [record.cells for record in file.read_records()] == [[name]]
+
+
 def test_family_and_given_name_columns_are_joined(client):
     import_lines(client, "students", "姓,名,セイ,メイ", "青木,陽菜,アオキ,ヒナ")
 

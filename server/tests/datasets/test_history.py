@@ -45,6 +45,12 @@ def test_entry_at_another_second_of_the_same_minute_is_added(client, student):
     assert get_counts(import_lines(client, "points", POINTS_HEADER, "0012,5,,2027/1/5 9:00:40")) == (1, 0, 0)
 
 
+def test_entry_in_the_future_is_an_error(client, student):
+    result = import_lines(client, "points", POINTS_HEADER, "0012,5,,2072/1/5")
+
+    assert get_row_errors(result) == [(2, "at", "future_time")]
+
+
 def test_time_without_an_offset_is_in_the_school_zone(client, student):
     import_lines(client, "attendance", "生徒番号,入退室,日付,時刻", "0012,入室,2027年1月5日,8:30")
 

@@ -39,7 +39,7 @@ export const rowErrors = defineLocale<Record<RowErrorCode, string>>({
     summary_row: 'A row of totals is not imported',
     invalid_text: "{{field}} contains a character that can't be used",
     spreadsheet_error: '{{field}} holds an Excel error value',
-    scientific_notation: 'Excel has shortened this number. Format the cell as Text and type it again',
+    scientific_notation: '{{field}} was shortened by Excel. Format the cell as Text and type it again',
     email_without_at_sign: 'The email address has no @',
     multiple_emails: 'Use one email address in each row',
     invalid_email: "The email address isn't valid",

@@ -53,7 +53,11 @@ export function CommitFooter({
         />
       )}
       <Button
-        label={hasChanges ? t('commit', { count }) : t('nothingToImport')}
+        label={
+          hasChanges
+            ? t('commit', { count })
+            : t(preview.missingFields.length > 0 ? 'assignFirst' : 'nothingToImport')
+        }
         loading={isPreviewStale}
         disabled={!hasChanges}
         onPress={onCommit}

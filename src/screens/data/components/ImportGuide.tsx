@@ -33,7 +33,7 @@ export function ImportGuide({ dataset, onPickFile }: ImportGuideProps): ReactEle
         tone="success"
         title={t('pickTitle')}
         message={t('pickMessage')}
-        action={{ label: t('pick'), icon: 'folder-open', onPress: onPickFile }}
+        action={{ label: t('pick'), icon: 'folder-open', variant: 'primary', onPress: onPickFile }}
         secondaryAction={{
           label: t('template'),
           icon: 'file-download',

@@ -89,7 +89,7 @@ function DeletedDataset({ dataset }: { dataset: Dataset }): ReactElement {
         {counts.isPending && <Skeleton width={48} height={14} />}
         {count !== undefined && (
           <Text bold color={colors.dangerText}>
-            {t(`${dataset}.count`, { count })}
+            {t(dataset === 'students' ? 'reset.studentCount' : 'reset.recordCount', { count })}
           </Text>
         )}
       </View>

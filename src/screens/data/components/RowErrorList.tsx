@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Button, ListRow, showToast, Text } from '../../../components/ui';
 import type { Dataset, ImportColumn, ImportResult, ImportRowError } from '../../../services/api/schema';
@@ -46,7 +47,7 @@ function RowErrorItem({ error, columns }: { error: ImportRowError; columns: Impo
   return (
     <ListRow
       title={getRowTitle(error, columns)}
-      leading={<Badge tone="danger" label={t('rowNumber', { row: error.row })} />}
+      leading={<Badge tone="danger" label={t('rowNumber', { row: error.row })} style={styles.rowNumber} />}
       subtitle={
         <>
           <Text variant="caption" color={colors.textSecondary}>
@@ -62,3 +63,7 @@ function RowErrorItem({ error, columns }: { error: ImportRowError; columns: Impo
     />
   );
 }
+
+const styles = StyleSheet.create({
+  rowNumber: { minWidth: 68, justifyContent: 'center' },
+});
