@@ -59,8 +59,8 @@ test('Signage', async ({ app, account, saveScreenshot, viewport }) => {
   await expect(getPanel(app, app.t('signage:today'))).toContainText(/\d \/ \d/);
   await saveScreenshot('signage-many-items');
 
-  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   await app.setOffline(true);
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   await app.page.clock.fastForward('02:00:00');
   await expect(app.page.getByText(app.t('feeds:age.hours', { count: 2 }))).toHaveCount(2);
   await saveScreenshot('signage-offline');
@@ -89,8 +89,8 @@ test('Weather and News', async ({ app, account, saveScreenshot }) => {
   await expect(headline).toBeVisible();
   await saveScreenshot('weather-news');
 
-  await app.page.unroute(`${getApiUrl()}/**`);
   await app.setOffline(true);
+  await app.page.unroute(`${getApiUrl()}/**`);
   await app.page.clock.fastForward('02:00:00');
   await expect(app.page.getByText(app.t('feeds:age.hours', { count: 2 }))).toHaveCount(2);
   await saveScreenshot('weather-news-offline');

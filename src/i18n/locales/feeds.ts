@@ -19,7 +19,7 @@ export const feeds = defineLocale({
       unavailable: '天気を取得できません',
       unavailableHint: '通信状況を確認して、しばらくしてからお試しください。',
       noAddress: '教室の住所を設定してください',
-      noAddressHint: '都道府県を選ぶと、その地域の天気が表示されます。',
+      noAddressHint: '都道府県を選ぶと天気が表示されます。',
       openProfile: '教室の情報を開く',
     },
     news: {
