@@ -8,7 +8,11 @@ const testFiles = ['**/*.test.{ts,tsx}'];
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'test-results/', 'src/services/api/schema.d.ts'] },
   expoConfig,
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // Expo's TypeScript rules do not match the .mts scripts.
+  ...expoConfig
+    .filter(({ files }) => files?.includes('**/*.ts'))
+    .map((config) => ({ ...config, files: ['**/*.mts'] })),
+  { files: ['**/*.{ts,tsx,mts}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['index.ts', 'src/**'],
     ignores: testFiles,

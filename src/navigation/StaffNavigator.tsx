@@ -6,6 +6,9 @@ import { SyncBanner } from '../components/common/SyncBanner';
 import { ScreenBannerContext } from '../components/ui';
 import { DataScreen } from '../screens/data/DataScreen';
 import { ImportScreen } from '../screens/data/ImportScreen';
+import { ExpectedDaysScreen } from '../screens/frontDesk/ExpectedDaysScreen';
+import { PromotionScreen } from '../screens/frontDesk/promotion/PromotionScreen';
+import { RollCallScreen } from '../screens/frontDesk/RollCallScreen';
 import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { MessageDetailScreen } from '../screens/mail/outbox/MessageDetailScreen';
@@ -33,6 +36,9 @@ export function StaffNavigator(): ReactElement {
           <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
           <Stack.Screen name="StudentDetail" component={StudentDetailScreen} />
           <Stack.Screen name="StudentEdit" component={StudentEditScreen} />
+          <Stack.Screen name="RollCall" component={RollCallScreen} />
+          <Stack.Screen name="ExpectedDays" component={ExpectedDaysScreen} />
+          <Stack.Screen name="Promotion" component={PromotionScreen} />
           <Stack.Screen name="Data" component={DataScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="WeatherNews" component={WeatherNewsScreen} />

@@ -13,7 +13,7 @@ export type TabParamList = {
       }
     | undefined;
   Schedule: undefined;
-  Students: { studentId?: string } | undefined;
+  Students: { studentId?: string; segment?: 'roster' | 'today' } | undefined;
   More: undefined;
 };
 
@@ -25,6 +25,10 @@ export type StaffStackParamList = {
 
   StudentDetail: { studentId: string };
   StudentEdit: { studentId?: string } | undefined;
+
+  RollCall: undefined;
+  ExpectedDays: undefined;
+  Promotion: undefined;
 
   ScheduleItemEdit: { item: ScheduleItemResponse } | { item?: undefined; start: WallClock };
 

@@ -4,6 +4,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';
 export { Card, Divider } from './Card';
+export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { DateTimeField } from './DateTimeField';
 export { confirmDiscard, useDiscardGuard } from './discardGuard';

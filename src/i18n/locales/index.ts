@@ -1,18 +1,19 @@
 // Each export is one namespace, named as in useTranslation('<namespace>').
 export { auth } from './auth';
 export { common } from './common';
+export { corrections } from './corrections';
 export { csvFields } from './csvFields';
 export { csvImport } from './csvImport';
 export { data } from './data';
-export { rowErrors } from './rowErrors';
-export { corrections } from './corrections';
 export { errors } from './errors';
 export { feeds } from './feeds';
+export { frontDesk } from './frontDesk';
 export { inquiry } from './inquiry';
 export { kiosk } from './kiosk';
 export { mail } from './mail';
 export { more } from './more';
 export { outbox } from './outbox';
+export { rowErrors } from './rowErrors';
 export { schedule } from './schedule';
 export { settings } from './settings';
 export { signage } from './signage';

@@ -1,12 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Screen, SegmentedControl } from '../../components/ui';
-import { useLayout } from '../../hooks/useLayout';
+import { SegmentedScreen } from '../../components/common/SegmentedScreen';
 import type { TabScreenProps } from '../../navigation/types';
 import { findStudent } from '../../store/rosterStore';
-import { spacing } from '../../styles/theme';
 import { ComposeView } from './compose/ComposeView';
 import { EMPTY_DRAFT } from './compose/draft';
 import { replaceDraft } from './compose/replaceDraft';
@@ -18,7 +15,6 @@ const SEGMENTS = ['compose', 'outbox', 'templates'] as const;
 
 export function MailScreen({ route, navigation }: TabScreenProps<'Mail'>): ReactElement {
   const { t } = useTranslation('mail');
-  const { isTablet } = useLayout();
   const draftForm = useDraftForm();
   const { form, isLoaded } = draftForm;
   const { segment = 'compose', compose: composeRequest } = route.params ?? {};
@@ -34,28 +30,18 @@ export function MailScreen({ route, navigation }: TabScreenProps<'Mail'>): React
     });
   }, [composeRequest, form, isLoaded, navigation]);
 
-  const segmentedControl = (
-    <SegmentedControl
-      options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
-      value={segment}
-      onChange={(value) => navigation.setParams({ segment: value })}
-      style={isTablet ? styles.headerSegments : styles.pageSegments}
-    />
-  );
-
   return (
-    <Screen title={t('tabs.Mail', { ns: 'common' })} actions={isTablet && segmentedControl}>
-      {!isTablet && segmentedControl}
+    <SegmentedScreen
+      title={t('tabs.Mail', { ns: 'common' })}
+      segments={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+      segment={segment}
+      onSegmentChange={(value) => navigation.setParams({ segment: value })}
+    >
       {segment === 'compose' && isLoaded && (
         <ComposeView draftForm={draftForm} onSent={() => navigation.setParams({ segment: 'outbox' })} />
       )}
       {segment === 'outbox' && <OutboxView onCompose={() => navigation.setParams({ segment: 'compose' })} />}
       {segment === 'templates' && <TemplatesView />}
-    </Screen>
+    </SegmentedScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  headerSegments: { width: 420 },
-  pageSegments: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
-});

@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen } from '../../components/ui';
+import { SegmentedScreen } from '../../components/common/SegmentedScreen';
+import { Button } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import type { TabScreenProps } from '../../navigation/types';
 import { useRosterStore } from '../../store/rosterStore';
+import { RosterTools } from '../frontDesk/components/RosterTools';
+import { TodayView } from '../frontDesk/today/TodayView';
 import { Roster } from './components/Roster';
+
+const SEGMENTS = ['roster', 'today'] as const;
 
 export function StudentsScreen({ navigation, route }: TabScreenProps<'Students'>): ReactElement {
   const { t } = useTranslation('students');
   const { isTablet } = useLayout();
   const students = useRosterStore((state) => state.students);
+  const segment = route.params?.segment ?? 'roster';
   const hasStudents = students.length > 0;
   const activeCount = students.filter(({ active }) => active).length;
 
@@ -20,17 +26,28 @@ export function StudentsScreen({ navigation, route }: TabScreenProps<'Students'>
   }
 
   return (
-    <Screen
+    <SegmentedScreen
+      segments={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`, { ns: 'frontDesk' }) }))}
+      segment={segment}
+      onSegmentChange={(value) => navigation.setParams({ segment: value })}
       title={t('title')}
       subtitle={hasStudents ? t('studentCount', { count: activeCount }) : undefined}
       actions={
-        isTablet &&
         hasStudents && (
-          <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('StudentEdit')} />
+          <>
+            <RosterTools />
+            {isTablet && (
+              <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('StudentEdit')} />
+            )}
+          </>
         )
       }
     >
-      <Roster selectedId={route.params?.studentId} onOpenStudent={openStudent} />
-    </Screen>
+      {segment === 'today' ? (
+        <TodayView />
+      ) : (
+        <Roster selectedId={route.params?.studentId} onOpenStudent={openStudent} />
+      )}
+    </SegmentedScreen>
   );
 }

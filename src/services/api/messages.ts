@@ -15,7 +15,7 @@ import type {
 } from './schema';
 
 /** After this wait on the device a message needs staff approval: "closed today" must not be sent tomorrow. */
-const MESSAGE_EXPIRY_MS = 30 * MINUTE_MS;
+export const MESSAGE_EXPIRY_MS = 30 * MINUTE_MS;
 
 export interface MessageFilter {
   status: DeliveryStatus | null;

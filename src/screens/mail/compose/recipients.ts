@@ -20,12 +20,6 @@ export function listChosenRecipients(students: StudentResponse[], guardianIds: s
   });
 }
 
-/** Removes `toggledIds` if all of them are chosen, and adds them otherwise. */
-export function toggleGuardians(chosenIds: string[], toggledIds: string[]): string[] {
-  const otherIds = chosenIds.filter((id) => !toggledIds.includes(id));
-  return toggledIds.every((id) => chosenIds.includes(id)) ? otherIds : [...otherIds, ...toggledIds];
-}
-
 /** Returns the students who match `query` themselves or through a guardian's name or address. */
 export function searchRecipients(students: StudentResponse[], query: string): StudentResponse[] {
   const matches = new Set(searchStudents(students, query));

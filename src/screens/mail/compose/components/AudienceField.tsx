@@ -7,8 +7,9 @@ import { Chip, Field, SegmentedControl, Text } from '../../../../components/ui';
 import { useRosterStore } from '../../../../store/rosterStore';
 import { spacing } from '../../../../styles/theme';
 import { listGrades } from '../../../../utils/grades';
+import { toggleIds } from '../../../../utils/selection';
 import type { AudienceChoice, Draft } from '../draft';
-import { listChosenRecipients, toggleGuardians } from '../recipients';
+import { listChosenRecipients } from '../recipients';
 import { RecipientSheet } from './RecipientSheet';
 
 const AUDIENCE_TYPES = ['all', 'grade', 'guardians'] as const;
@@ -60,9 +61,7 @@ export function AudienceField(): ReactElement {
               label={recipient.label}
               accessibilityLabel={t('removeRecipient', { name: recipient.label })}
               trailingIcon="times"
-              onPress={() =>
-                updateAudience({ guardianIds: toggleGuardians(guardianIds, recipient.guardianIds) })
-              }
+              onPress={() => updateAudience({ guardianIds: toggleIds(guardianIds, recipient.guardianIds) })}
             />
           ))}
           {recipients.length > MAX_CHIP_COUNT && (

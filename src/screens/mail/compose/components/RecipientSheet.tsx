@@ -3,22 +3,15 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Badge,
-  Button,
-  Divider,
-  EmptyState,
-  Icon,
-  SearchField,
-  Sheet,
-  Text,
-  Touchable,
-} from '../../../../components/ui';
+import { ActionBar } from '../../../../components/common/ActionBar';
+import { Badge, Checkbox, Divider, EmptyState, SearchField, Sheet, Text } from '../../../../components/ui';
+import { useActiveStudents } from '../../../../hooks/useActiveStudents';
 import { useLayout } from '../../../../hooks/useLayout';
 import type { StudentResponse } from '../../../../services/api/schema';
-import { useRosterStore } from '../../../../store/rosterStore';
-import { colors, sizes, spacing } from '../../../../styles/theme';
-import { searchRecipients, toggleGuardians } from '../recipients';
+import { spacing } from '../../../../styles/theme';
+import { getSelectionState, toggleIds } from '../../../../utils/selection';
+import { formatGradeAndNumber } from '../../../../utils/studentLabels';
+import { searchRecipients } from '../recipients';
 
 interface RecipientSheetProps {
   guardianIds: string[];
@@ -29,40 +22,24 @@ interface RecipientSheetProps {
 export function RecipientSheet({ guardianIds, onChange, onClose }: RecipientSheetProps): ReactElement {
   const { t } = useTranslation('mail');
   const { gutter } = useLayout();
-  const students = useRosterStore((state) => state.students);
+  const students = useActiveStudents();
   const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () =>
-      searchRecipients(
-        students.filter((student) => student.active),
-        query,
-      ),
-    [students, query],
-  );
+  const matches = useMemo(() => searchRecipients(students, query), [students, query]);
 
   function renderCheckbox(ids: string[], content: ReactElement): ReactElement {
-    const chosenCount = ids.filter((id) => guardianIds.includes(id)).length;
-    const isChecked = chosenCount > 0 && chosenCount === ids.length;
     return (
-      <Touchable
-        role="checkbox"
-        aria-checked={chosenCount > 0 && !isChecked ? 'mixed' : isChecked}
+      <Checkbox
+        checked={getSelectionState(guardianIds, ids)}
         disabled={ids.length === 0}
-        onPress={() => onChange(toggleGuardians(guardianIds, ids))}
-        style={styles.checkbox}
+        onPress={() => onChange(toggleIds(guardianIds, ids))}
       >
-        <View style={[styles.box, chosenCount > 0 && styles.checkedBox]}>
-          {chosenCount > 0 && (
-            <Icon name={isChecked ? 'check' : 'minus'} size={12} color={colors.onPrimary} />
-          )}
-        </View>
-        <View style={styles.fill}>{content}</View>
-      </Touchable>
+        {content}
+      </Checkbox>
     );
   }
 
-  function renderStudent({ name, grade, studentNo, guardians }: StudentResponse): ReactElement {
-    const details = [grade, studentNo && t('studentNo', { ns: 'kiosk', studentNo })].filter(Boolean);
+  function renderStudent(student: StudentResponse): ReactElement {
+    const { name, guardians } = student;
     return (
       <View style={styles.student}>
         <View style={styles.row}>
@@ -71,7 +48,7 @@ export function RecipientSheet({ guardianIds, onChange, onClose }: RecipientShee
               guardians.map(({ id }) => id),
               <Text variant="label">
                 {name}
-                <Text variant="caption" muted>{`  ${details.join(' ・ ')}`}</Text>
+                <Text variant="caption" muted>{`  ${formatGradeAndNumber(student)}`}</Text>
               </Text>,
             )}
           </View>
@@ -95,12 +72,11 @@ export function RecipientSheet({ guardianIds, onChange, onClose }: RecipientShee
   }
 
   const footer = (
-    <View style={styles.row}>
-      <Text variant="label" style={styles.fill}>
-        {t('selectedGuardians', { count: guardianIds.length })}
-      </Text>
-      <Button label={t('done', { ns: 'common' })} onPress={onClose} style={styles.doneButton} />
-    </View>
+    <ActionBar
+      summary={t('selectedGuardians', { count: guardianIds.length })}
+      label={t('done', { ns: 'common' })}
+      onPress={onClose}
+    />
   );
 
   return (
@@ -137,16 +113,4 @@ const styles = StyleSheet.create({
   guardian: { paddingLeft: 34 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  box: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: 6,
-    borderColor: colors.textMuted,
-  },
-  checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  doneButton: { minWidth: 120 },
 });
