@@ -114,14 +114,17 @@ test('a reset needs the word and the PIN, and clears only its dataset', async ({
   expect(await account.get<DatasetCounts>('/datasets')).toMatchObject({ students: 1, contacts: 0 });
 });
 
-test('a file chosen while offline is previewed once the connection returns', async ({ app, account }) => {
+test('a preview whose upload fails can be tried again without choosing the file again', async ({
+  app,
+  account,
+}) => {
   await openDataScreen(app, account);
   await openImportScreen(app, 'students');
-  await app.setOffline(true);
+  await app.page.route('**/import/**', (route) => route.abort(), { times: 1 });
   await chooseFile(app, 'name\nHina');
   await expect(app.page.getByText(app.t('errors:network_error')).filter({ visible: true })).toBeVisible();
 
-  await app.setOffline(false);
+  await app.getButton('Try again').click();
 
   await expect(app.getButton('Import 1 row')).toBeEnabled();
 });

@@ -60,6 +60,7 @@ class ErrorCode(StrEnum):
     CSV_IS_WORKBOOK = "csv_is_workbook"
     CSV_ENCODING_UNSUPPORTED = "csv_encoding_unsupported"
     CSV_MALFORMED = "csv_malformed"
+    CSV_TOO_WIDE = "csv_too_wide"
     CSV_COLUMN_MISSING = "csv_column_missing"
 
     # Weather and news

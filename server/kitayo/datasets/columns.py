@@ -5,9 +5,9 @@ from collections.abc import Sequence
 from itertools import islice
 
 from kitayo.core.errors import ErrorCode, InvalidInputError
-from kitayo.datasets.fields import MULTI_COLUMN_FIELDS, CsvField, recognize_headers
+from kitayo.datasets.fields import MAX_COLUMN_COUNT, MULTI_COLUMN_FIELDS, CsvField, recognize_headers
 from kitayo.datasets.parser import CsvFile
-from kitayo.datasets.schemas import MAX_COLUMN_COUNT, ImportColumn
+from kitayo.datasets.schemas import ImportColumn
 
 SAMPLE_RECORD_COUNT = 100
 MAX_SAMPLE_LENGTH = 100

@@ -5,6 +5,8 @@ import unicodedata
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
 
+MAX_COLUMN_COUNT = 500
+
 
 class CsvField(StrEnum):
     """Each value is the column's header in an export."""
@@ -44,7 +46,9 @@ HEADER_ALIASES: Mapping[CsvField, str] = {
     CsvField.STUDENT_NO: (
         "生徒番号 生徒no 生徒id 生徒コード 学籍番号 会員番号 塾生番号 studentnumber studentid 番号"
     ),
-    CsvField.NAME: "生徒氏名 生徒名 氏名 名前 お名前 児童名 姓+名 studentname fullname lastname+firstname",
+    CsvField.NAME: (
+        "生徒氏名 生徒名 氏名 氏名漢字 名前 お名前 児童名 姓+名 studentname fullname lastname+firstname"
+    ),
     CsvField.READING: (
         "ふりがな フリガナ よみがな ヨミガナ 読み仮名 よみ 読み ヨミ かな カナ 氏名カナ 氏名かな "
         "氏名フリガナ 氏名ふりがな 生徒名カナ セイ+メイ せい+めい kana furigana"
@@ -56,7 +60,7 @@ HEADER_ALIASES: Mapping[CsvField, str] = {
     CsvField.GUARDIAN_NAME: "保護者名 保護者氏名 保護者 guardian parentname parent",
     CsvField.GUARDIAN_EMAIL: (
         "保護者メールアドレス 保護者メール メールアドレス メール eメール eメールアドレス "
-        "parentemail email emailaddress mail"
+        "保護者メール1 メールアドレス1 parentemail email emailaddress mail"
     ),
     CsvField.RELATION: "続柄 続き柄 relationship",
     CsvField.NOTIFY: "入退室通知 通知 メール通知",

@@ -13,10 +13,12 @@ from typing import NamedTuple
 from charset_normalizer import from_bytes
 
 from kitayo.core.errors import ErrorCode, InvalidInputError
-from kitayo.datasets.fields import CsvField, recognize_headers
+from kitayo.datasets.fields import MAX_COLUMN_COUNT, CsvField, recognize_headers
 
 DELIMITERS = (",", "\t", ";")
 HEADER_SEARCH_RECORD_COUNT = 30
+# The width of an Excel sheet. Columns after MAX_COLUMN_COUNT are ignored.
+MAX_RECORD_WIDTH = 16_384
 # The ZIP container of .xlsx and .numbers, and the compound file of .xls.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 # In order of preference. Each codec consumes a byte order mark.
@@ -77,6 +79,9 @@ def _read_records(content: bytes, encoding: str, delimiter: str) -> Iterator[Rec
         # Without `strict`, one unclosed quote turns all later rows into a single cell.
         reader = csv.reader(text, delimiter=delimiter, skipinitialspace=True, strict=True)
         for number, cells in enumerate(reader, start=1):
+            if len(cells) > MAX_RECORD_WIDTH:
+                message = f"row {number} has {len(cells)} cells; the limit is {MAX_RECORD_WIDTH}"
+                raise InvalidInputError(ErrorCode.CSV_TOO_WIDE, message, field=f"rows.{number}")
             if "".join(cells).strip():
                 yield Record(number, cells)
     except csv.Error as error:
@@ -113,7 +118,7 @@ def _find_header(sample: list[Record], fields: Sequence[CsvField]) -> Record:
 
 
 def _count_recognized_headers(record: Record, fields: Sequence[CsvField]) -> int:
-    return sum(field is not None for field in recognize_headers(record.cells, fields))
+    return sum(field is not None for field in recognize_headers(record.cells[:MAX_COLUMN_COUNT], fields))
 
 
 def _count_filled_cells(record: Record) -> int:

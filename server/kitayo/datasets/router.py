@@ -37,7 +37,7 @@ def import_dataset(
     """Import the valid rows of a CSV file in one transaction, or preview that with dryRun.
 
     Errors: request_too_large, csv_empty, csv_is_workbook, csv_encoding_unsupported, csv_malformed (field is
-    rows.<number>), csv_column_missing.
+    rows.<number>), csv_too_wide, csv_column_missing.
     """
     return service.import_dataset(
         session, school, dataset, file.file.read(), options or ImportOptions(), now, is_dry_run=is_dry_run

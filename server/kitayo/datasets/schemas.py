@@ -4,11 +4,9 @@ from typing import Literal
 from pydantic import Field
 
 from kitayo.core.schemas import ApiModel
-from kitayo.datasets.fields import CsvField
+from kitayo.datasets.fields import MAX_COLUMN_COUNT, CsvField
 from kitayo.datasets.row_errors import RowErrorCode
 from kitayo.schools.schemas import Pin
-
-MAX_COLUMN_COUNT = 500
 
 EncodingName = Literal["UTF-8", "Shift-JIS", "UTF-16"]
 

@@ -16,7 +16,7 @@ from kitayo.datasets.bulk import prefer_index_scans
 from kitayo.datasets.columns import assign_columns, describe_columns, find_missing_fields
 from kitayo.datasets.contacts import CONTACTS
 from kitayo.datasets.definition import DatasetDefinition
-from kitayo.datasets.fields import get_japanese_header
+from kitayo.datasets.fields import MAX_COLUMN_COUNT, get_japanese_header
 from kitayo.datasets.job import ImportJob
 from kitayo.datasets.parser import CsvFile, parse_csv_file
 from kitayo.datasets.points import POINTS
@@ -100,7 +100,11 @@ def _describe_errors(file: CsvFile, report: ImportReport) -> list[ImportRowError
         if len(errors) == len(report.errors):
             break
         if error := report.errors.get(number):
-            errors.append(ImportRowError(row=number, column=error.field, code=error.code, cells=cells))
+            errors.append(
+                ImportRowError(
+                    row=number, column=error.field, code=error.code, cells=cells[:MAX_COLUMN_COUNT]
+                )
+            )
     return errors
 
 

@@ -19,8 +19,7 @@ class Row:
     __slots__ = ("_cells", "_indexes", "_width", "number")
 
     def __init__(self, record: Record, indexes: Mapping[CsvField, list[int]], width: int) -> None:
-        self.number, cells = record
-        self._cells = cells + [""] * (width - len(cells)) if len(cells) < width else cells
+        self.number, self._cells = record
         self._indexes = indexes
         self._width = width
 
@@ -35,8 +34,11 @@ class Row:
         if indexes is None:
             return ""
         if len(indexes) == 1:
-            return unescape_cell(self._cells[indexes[0]].strip())
-        return " ".join(filter(None, (unescape_cell(self._cells[index].strip()) for index in indexes)))
+            return self._read_cell(indexes[0])
+        return " ".join(filter(None, map(self._read_cell, indexes)))
+
+    def _read_cell(self, index: int) -> str:
+        return unescape_cell(self._cells[index].strip()) if index < len(self._cells) else ""
 
     def parse_optional(self, field: CsvField, parse_cell: Callable[[str], T]) -> T | None:
         text = self.read_text(field)

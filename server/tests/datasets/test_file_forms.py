@@ -99,11 +99,20 @@ def test_error_row_numbers_are_those_of_a_spreadsheet(client):
         (b"\xd0\xcf\x11\xe0\xa1\xb1", "csv_is_workbook", "file"),
         (b"name\n\x81\x20\xe9,\n", "csv_encoding_unsupported", "file"),
         (b'name,notes\nA,\nB,"unclosed\nC,\n', "csv_malformed", "rows.3"),
+        pytest.param(b"name\nA" + b"," * 20_000, "csv_too_wide", "rows.2", id="too wide"),
     ],
 )
 def test_unreadable_file_is_refused_with_its_cause(client, content, code, field):
     assert get_error(post_file(client, "students", content)) == (422, code, field)
     assert read_json(client.get("/datasets"))["students"] == 0
+
+
+def test_invalid_byte_deep_in_a_large_file_is_found(client):
+    half = ("あ" * 1000 + "\n").encode() * 2000
+
+    response = post_file(client, "students", b"name\n" + half + b"\x81\x20\n" + half)
+
+    assert get_error(response) == (422, "csv_encoding_unsupported", "file")
 
 
 def test_file_over_the_limit_is_refused_by_its_declared_length(client):

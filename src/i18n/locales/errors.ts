@@ -62,6 +62,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     csv_encoding_unsupported:
       '文字を読み取れません。ファイルの種類を「CSV UTF-8」にして保存し直してください。',
     csv_malformed: '引用符（"）の対応が崩れているため、CSVとして読み取れません。',
+    csv_too_wide: '列が多すぎる行があります。表をCSV形式で保存し直してください。',
     csv_column_missing: '必要な列が選ばれていません。',
 
     // Weather and news
@@ -126,6 +127,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
       'This is an Excel workbook. In Excel, choose Save As and the file type "CSV UTF-8", then pick that file.',
     csv_encoding_unsupported: 'The text can\'t be read. Save the file again with the file type "CSV UTF-8".',
     csv_malformed: "The file can't be read as CSV, because a quotation mark is unmatched.",
+    csv_too_wide: 'A row has too many columns. Save the table as CSV again.',
     csv_column_missing: 'A required column has not been chosen.',
 
     // Weather and news
