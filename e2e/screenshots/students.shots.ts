@@ -1,6 +1,6 @@
 import type { StudentResponse } from '../../src/services/api/schema';
 import { DAY_MS } from '../../src/utils/dates';
-import { createAddress, expect, test } from '../support/fixtures';
+import { createAddress, expect, getApiUrl, test } from '../support/fixtures';
 import {
   chooseRosterOption,
   getHistoryRows,
@@ -118,6 +118,33 @@ test('long name, bounce and negative balance', async ({ app, account, sink, save
   await saveScreenshot('students-detail-negative');
   await getHistoryRows(app, '景品と交換').click();
   await saveScreenshot('students-points-edit');
+});
+
+test('2,000 point entries, also at the narrowest width', async ({
+  app,
+  account,
+  request,
+  saveScreenshot,
+}) => {
+  await account.createStudent({ name: '山田 花子', studentNo: '1', grade: '高2' }, [createAddress()]);
+  const rows = Array.from({ length: 2000 }, (_, index) => {
+    const at = new Date(Date.now() - (index * DAY_MS) / 2).toISOString();
+    return index % 200 === 99 ? `1,-300,景品と交換,${at}` : `1,3,宿題,${at}`;
+  });
+  const buffer = Buffer.from(['studentNo,amount,reason,at', ...rows].join('\n'));
+  const response = await request.post(`${getApiUrl()}/import/points`, {
+    headers: { Authorization: `Bearer ${account.token}` },
+    multipart: { file: { name: 'points.csv', mimeType: 'text/csv', buffer } },
+  });
+  expect(await response.json()).toMatchObject({ createdCount: rows.length });
+  await openStudent(app, account, '山田 花子');
+  const chart = app.page.getByRole('img', { name: '2970 pt' });
+  await chart.scrollIntoViewIfNeeded();
+  await saveScreenshot('students-detail-long-series');
+
+  await app.page.setViewportSize(app.isTablet ? { width: 768, height: 1024 } : { width: 320, height: 844 });
+  await expect(chart.locator('svg')).toHaveAttribute('width', /^[23]\d\d$/);
+  await saveScreenshot('students-detail-narrow');
 });
 
 test('loading and offline', async ({ app, account, saveScreenshot }) => {

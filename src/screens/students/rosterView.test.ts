@@ -55,6 +55,14 @@ test.each([
   expect(applyView({ sort })).toEqual(expected);
 });
 
+test('a student without a grade follows those who have one', () => {
+  const ungraded = createStudent();
+  expect(applyRosterView([ungraded, goto], { ...DEFAULT_ROSTER_VIEW, sort: 'grade' })).toEqual([
+    goto,
+    ungraded,
+  ]);
+});
+
 test.each([
   ['inactive', abe],
   ['declining', goto],

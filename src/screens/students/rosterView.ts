@@ -1,5 +1,5 @@
 import type { DecliningStudent, StudentResponse } from '../../services/api/schema';
-import { compareGrades } from '../../utils/grades';
+import { listGrades } from '../../utils/grades';
 import { searchStudents } from '../../utils/studentSearch';
 
 export const ROSTER_SORTS = ['reading', 'grade', 'points'] as const;
@@ -15,11 +15,16 @@ export type DeclinesById = ReadonlyMap<string, DecliningStudent>;
 
 export const DEFAULT_ROSTER_VIEW: RosterView = { query: '', sort: 'reading', filter: 'all' };
 
-const comparators: Record<RosterView['sort'], (first: StudentResponse, second: StudentResponse) => number> = {
-  reading: () => 0,
-  grade: (first, second) => compareGrades(first.grade, second.grade),
-  points: (first, second) => second.pointsTotal - first.pointsTotal,
-};
+/** Returns a function whose result orders `students`, lowest first. */
+function createRanker(
+  students: StudentResponse[],
+  sort: RosterView['sort'],
+): (student: StudentResponse) => number {
+  if (sort === 'reading') return () => 0;
+  if (sort === 'points') return ({ pointsTotal }) => -pointsTotal;
+  const ranksByGrade = new Map(listGrades(students).map((grade, index) => [grade, index]));
+  return ({ grade }) => ranksByGrade.get(grade ?? '') ?? ranksByGrade.size;
+}
 
 export function hasBouncedAddress(student: StudentResponse): boolean {
   return student.guardians.some(({ bouncedAt }) => bouncedAt !== null);
@@ -37,8 +42,10 @@ export function applyRosterView(
     bounced: hasBouncedAddress,
     inactive: (student) => !student.active,
   };
-  const compare = comparators[view.sort];
+  const getRank = createRanker(students, view.sort);
   return searchStudents(students, view.query)
     .filter(predicates[view.filter])
-    .sort((first, second) => Number(second.active) - Number(first.active) || compare(first, second));
+    .sort(
+      (first, second) => Number(second.active) - Number(first.active) || getRank(first) - getRank(second),
+    );
 }
