@@ -62,11 +62,15 @@ test('corrections', async ({ app, account, sink, saveScreenshot }) => {
   await saveScreenshot('students-record-event');
   await app.getButton(app.t('common:save')).click();
   const arrivals = getHistoryRows(app, app.t('studentDetail:history.arrive'));
-  await expect(arrivals.first()).toContainText(app.t('studentDetail:history.manual'));
-  await arrivals.last().scrollIntoViewIfNeeded();
+  await expect(arrivals).toHaveCount(2);
+  const openArrival = arrivals.filter({ hasText: app.t('studentDetail:history.noCheckOut') });
+  await expect(
+    app.page.getByText(app.t('corrections:record.saved.arrive', { name: student.name })),
+  ).toBeHidden();
+  await openArrival.scrollIntoViewIfNeeded();
   await saveScreenshot('students-history-corrected');
 
-  await arrivals.last().click();
+  await openArrival.click();
   await saveScreenshot('students-correct-event');
   await app.getButton(app.t('corrections:remove.action')).click();
   await saveScreenshot('students-delete-event');
@@ -143,12 +147,12 @@ test('2,000 point entries, also at the narrowest width', async ({
   await saveScreenshot('students-detail-long-series');
 
   await app.page.setViewportSize(app.isTablet ? { width: 768, height: 1024 } : { width: 320, height: 844 });
-  await expect(chart.locator('svg')).toHaveAttribute('width', /^[23]\d\d$/);
+  await expect(chart.locator('svg').first()).toHaveAttribute('width', /^[23]\d\d$/);
   await saveScreenshot('students-detail-narrow');
 });
 
 test('loading and offline', async ({ app, account, saveScreenshot }) => {
-  await postPoints(account, await account.createStudent({ name: '山田 花子' }, [createAddress()]), 5, '宿題');
+  await account.createStudent({ name: '山田 花子' }, [createAddress()]);
   await app.page.route(/\/(statistics|history)/, () => undefined);
   await openStudent(app, account, '山田 花子');
   await expect(app.getButton(app.t('studentDetail:addPoints'))).toBeVisible();
@@ -158,8 +162,11 @@ test('loading and offline', async ({ app, account, saveScreenshot }) => {
   await app.page.unrouteAll();
   await expect(app.page.getByText(app.t('studentDetail:chartsFailed'))).toBeVisible({ timeout: 45_000 });
   await saveScreenshot('students-detail-offline');
+});
 
-  await app.setOffline(false);
+test('one point entry', async ({ app, account, saveScreenshot }) => {
+  await postPoints(account, await account.createStudent({ name: '山田 花子' }, [createAddress()]), 5, '宿題');
+  await openStudent(app, account, '山田 花子');
   await expect(getHistoryRows(app, '宿題')).toBeAttached();
   await expect(
     app.page.getByRole('img', { name: app.t('studentDetail:attendanceChart.empty') }),

@@ -10,7 +10,7 @@ export function getStudentRow(app: App, name: string): Locator {
   return app.page.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
-/** Matches the history rows whose title is `title`, newest first. */
+/** Matches the history rows whose title is `title`. The list recycles rows, so their order is arbitrary. */
 export function getHistoryRows(app: App, title: string): Locator {
   return app.page.getByRole('button').filter({ has: app.page.getByText(title, { exact: true }) });
 }

@@ -16,7 +16,7 @@ export const corrections = defineLocale({
     edit: {
       title: { arrive: '入室の記録を修正', leave: '退室の記録を修正' },
       hint: '送信済みのメールは送り直しません。',
-      noCheckOut: 'この日の退室が記録されていません。',
+      noCheckOut: '退室の記録がありません。',
       addDeparture: '退室を記録',
     },
     remove: {

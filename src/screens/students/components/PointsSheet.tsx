@@ -90,7 +90,7 @@ export function PointsSheet({ student, entry, onClose }: PointsSheetProps): Reac
     >
       <StudentCaption name={student.name}>
         <Text variant="subheading" color={colors.warningText} aria-live="polite">
-          {t(amount === null ? 'points.balance' : 'points.balanceChange', {
+          {t(newBalance === initialBalance ? 'points.balance' : 'points.balanceChange', {
             before: initialBalance,
             after: newBalance,
           })}
