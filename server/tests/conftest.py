@@ -6,6 +6,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import select
 
 from dev.database import create_temporary_database
+from dev.fake_clock import FakeClock
 from dev.settings import create_dev_settings
 from dev.smtp_sink import SmtpSink
 from kitayo.app import create_app
@@ -15,7 +16,7 @@ from kitayo.core.database import create_database_engine, create_session_factory
 from kitayo.models import metadata
 from kitayo.schools.models import School
 from tests.feed_server import run_feed_server
-from tests.support import PASSWORD, PIN, FakeClock, read_json
+from tests.support import PASSWORD, PIN, START_TIME, read_json
 
 hypothesis_settings.register_profile("deterministic", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("deterministic")
@@ -51,7 +52,7 @@ def session(session_factory):
 
 @pytest.fixture
 def clock():
-    return FakeClock()
+    return FakeClock(START_TIME)
 
 
 @pytest.fixture

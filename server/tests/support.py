@@ -3,7 +3,7 @@
 import threading
 import time
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from pathlib import Path
 from uuid import uuid4
 
@@ -20,20 +20,6 @@ def parse_jst(text):
 
 # A Monday that is not a public holiday.
 START_TIME = parse_jst("2027-01-18 16:00")
-
-
-class FakeClock:
-    def __init__(self):
-        self._time = START_TIME
-
-    def now(self):
-        return self._time
-
-    def set_time(self, value):
-        self._time = value
-
-    def advance(self, **duration):
-        self._time += timedelta(**duration)
 
 
 def wait_until(predicate):
