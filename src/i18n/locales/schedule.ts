@@ -30,6 +30,7 @@ export const schedule = defineLocale({
       import: 'CSVファイルから登録する',
     },
     loadFailed: '予定を読み込めませんでした',
+    notLoaded: '登録済みの予定は、読み込めると表示されます。',
     refreshFailed: '最新の予定を読み込めませんでした',
     occurrenceWaiting: 'この回は、送信が終わると編集できます',
     categories: {
@@ -102,6 +103,7 @@ export const schedule = defineLocale({
       import: 'Add from a CSV file',
     },
     loadFailed: "Couldn't load the schedule",
+    notLoaded: 'Saved items appear once the schedule has loaded.',
     refreshFailed: 'The schedule may be out of date',
     occurrenceWaiting: 'You can edit this date once the series has been sent',
     categories: {

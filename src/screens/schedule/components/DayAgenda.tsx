@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, SkeletonList } from '../../../components/ui';
+import { EmptyState, SkeletonList, Text } from '../../../components/ui';
 import { spacing } from '../../../styles/theme';
 import { getItemsOnDate } from '../../../utils/scheduleItems';
 import { useScheduleContext } from '../ScheduleContext';
@@ -20,6 +20,7 @@ export function DayAgenda(): ReactElement {
       {dateItems.map((item) => (
         <ItemCard key={item.id} item={item} date={selectedDate} />
       ))}
+      {status === 'failed' && <Text muted>{t('notLoaded')}</Text>}
       {status === 'loading' && <SkeletonList rowCount={3} />}
       {status === 'loaded' && dateItems.length === 0 && (
         <EmptyState

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/ui';
-import { useLayout } from '../../../hooks/useLayout';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { useConnectionStore } from '../../../store/connectionStore';
 import { spacing } from '../../../styles/theme';
@@ -10,7 +10,6 @@ import { useScheduleContext } from '../ScheduleContext';
 
 export function LoadErrorBanner(): ReactElement | null {
   const { t } = useTranslation(['schedule', 'common']);
-  const { gutter } = useLayout();
   const { error, status, refetch } = useScheduleContext();
   const isOffline = useConnectionStore((state) => state.isOffline);
   // The sync banner already explains why cached items may be out of date.
@@ -20,7 +19,11 @@ export function LoadErrorBanner(): ReactElement | null {
       tone="danger"
       message={`${t(status === 'loaded' ? 'refreshFailed' : 'loadFailed')}\n${getErrorMessage(error)}`}
       action={{ label: t('common:retry'), onPress: () => void refetch() }}
-      style={{ marginHorizontal: gutter, marginTop: spacing.md }}
+      style={styles.banner}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

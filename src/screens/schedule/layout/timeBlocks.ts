@@ -11,8 +11,6 @@ import { assignColumns, type ColumnPosition, type MinuteInterval } from './colum
 const MIN_BLOCK_MINUTES = 30;
 const SCROLL_MARGIN_MINUTES = 30;
 const DEFAULT_FIRST_MINUTE = 12 * 60;
-/** The median start is scrolled to no lower than this fraction of the viewport. */
-const MEDIAN_POSITION = 0.5;
 
 export type TimeBlock<T> = MinuteInterval & ColumnPosition & { item: T };
 
@@ -40,9 +38,8 @@ export function getFirstVisibleMinute(blocks: readonly MinuteInterval[], visible
   const startMinutes = blocks.map((block) => block.startMinute).sort((a, b) => a - b);
   const firstMinute = startMinutes[0] ?? DEFAULT_FIRST_MINUTE;
   const medianMinute = startMinutes[Math.floor(startMinutes.length / 2)] ?? firstMinute;
-  return Math.max(
-    firstMinute - SCROLL_MARGIN_MINUTES,
-    medianMinute - visibleMinuteCount * MEDIAN_POSITION,
-    0,
-  );
+  const lastMinute = Math.max(firstMinute, ...blocks.map((block) => block.endMinute));
+  // Scrolling further than the end of the last block would only hide earlier ones.
+  const centeredMinute = Math.min(medianMinute - visibleMinuteCount / 2, lastMinute - visibleMinuteCount);
+  return Math.max(firstMinute - SCROLL_MARGIN_MINUTES, centeredMinute, 0);
 }
