@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Screen, Text } from '../../components/ui';
 import { useRosterStore } from '../../store/rosterStore';
+import { sizes } from '../../styles/theme';
 import { StudentChecklist } from './components/StudentChecklist';
 
 export function RollCallScreen(): ReactElement {
@@ -15,6 +17,7 @@ export function RollCallScreen(): ReactElement {
   return (
     <Screen
       title={t('rollCall.title')}
+      maxWidth={sizes.formMaxWidth}
       footer={
         <>
           <Text variant="subheading">{progressText}</Text>
@@ -26,12 +29,18 @@ export function RollCallScreen(): ReactElement {
         </>
       }
     >
-      <StudentChecklist
-        students={students}
-        selectedIds={seenIds}
-        onChange={setSeenIds}
-        header={<Text muted>{t('rollCall.hint')}</Text>}
-      />
+      <View style={styles.column}>
+        <StudentChecklist
+          students={students}
+          selectedIds={seenIds}
+          onChange={setSeenIds}
+          header={<Text muted>{t('rollCall.hint')}</Text>}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+});

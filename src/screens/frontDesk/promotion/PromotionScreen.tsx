@@ -24,7 +24,7 @@ import { getErrorMessage } from '../../../services/api/errorMessages';
 import { buildPromotionRequest, fetchPromotionPreview } from '../../../services/api/frontDesk';
 import { DAY_MS } from '../../../utils/dates';
 import { GradeRow } from './GradeRow';
-import { buildPromotionPlan, getSuggestedDecision, type Decision } from './promotionPlan';
+import { buildPromotionPlan, getSuggestedDecision, needsDecision, type Decision } from './promotionPlan';
 import { WithdrawalsCard } from './WithdrawalsCard';
 
 /** A second promotion within this time is probably a mistake. */
@@ -56,7 +56,11 @@ export function PromotionScreen({ navigation }: StaffScreenProps<'Promotion'>): 
     );
   }
 
-  const groups = preview.groups.map((group) => ({
+  // The grades that need the operator come first, since they block the button.
+  const groups = [
+    ...preview.groups.filter(needsDecision),
+    ...preview.groups.filter((group) => !needsDecision(group)),
+  ].map((group) => ({
     ...group,
     decision: decisions.get(group.grade) ?? getSuggestedDecision(group),
   }));

@@ -21,7 +21,11 @@ export function getSuggestedDecision({ suggestedAction, nextGrade }: PromotionGr
   return { outcome: suggestedAction === 'undecided' ? null : suggestedAction, nextGrade: nextGrade ?? '' };
 }
 
-export function isUndecided({ outcome, nextGrade }: Decision): boolean {
+export function needsDecision({ suggestedAction }: PromotionGroup): boolean {
+  return suggestedAction === 'undecided';
+}
+
+function isUndecided({ outcome, nextGrade }: Decision): boolean {
   return outcome === null || (outcome === 'promote' && nextGrade.trim() === '');
 }
 

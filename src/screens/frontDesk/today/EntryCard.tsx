@@ -88,5 +88,5 @@ function LateMailAction({ student, expectation }: LateMailActionProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, paddingVertical: 0 },
-  footer: { alignItems: 'flex-end', paddingBottom: spacing.md },
+  footer: { paddingBottom: spacing.md },
 });
