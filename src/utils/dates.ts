@@ -1,8 +1,8 @@
 /**
  * Dates and times in the school's time zone. Components use `useDates`, which supplies the zone and language.
  *
- * Only `Intl.DateTimeFormat#format` with numeric fields is used for arithmetic: Hermes implements it on both
- * platforms, whereas `formatToParts` and `timeZoneName: 'longOffset'` differ between them.
+ * Offsets are derived from the numeric fields of `Intl.DateTimeFormat`. Hermes follows the 2020 edition of
+ * ECMA-402, which lacks the `timeZoneName: 'longOffset'` option that time zone libraries rely on.
  */
 
 export const SECOND_MS = 1000;
