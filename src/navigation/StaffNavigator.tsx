@@ -13,7 +13,7 @@ import { InquiryScreen } from '../screens/inquiry/InquiryScreen';
 import { UnsentEntriesScreen } from '../screens/kiosk/UnsentEntriesScreen';
 import { MessageDetailScreen } from '../screens/mail/outbox/MessageDetailScreen';
 import { TemplateEditScreen } from '../screens/mail/templates/TemplateEditScreen';
-import { ScheduleItemEditScreen } from '../screens/schedule/ScheduleItemEditScreen';
+import { ScheduleItemEditScreen } from '../screens/schedule/editor/ScheduleItemEditScreen';
 import { SchoolProfileScreen } from '../screens/settings/SchoolProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudentDetailScreen } from '../screens/students/StudentDetailScreen';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
-import { useMailBadgeCount } from '../services/sync/useMailStatus';
+import { useMailBadgeCount } from '../hooks/useMailStatus';
 import { lockKiosk } from '../store/lockStore';
 import { colors, radius, spacing } from '../styles/theme';
 import type { TabParamList } from './types';

@@ -2,7 +2,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMailBadgeCount } from '../../services/sync/useMailStatus';
+import { useMailBadgeCount } from '../../hooks/useMailStatus';
 import { dismissAlert, useAlertStore } from '../../store/alertStore';
 import { useConnectionStore } from '../../store/connectionStore';
 import { selectFailedCount, selectWaitingCount, useQueueStore } from '../../store/queueStore';

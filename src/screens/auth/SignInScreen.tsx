@@ -14,7 +14,7 @@ import type { AuthScreenProps } from '../../navigation/types';
 import { fetchAuthOptions, signIn } from '../../services/api/auth';
 import { startSession } from '../../services/sync/session';
 import { spacing } from '../../styles/theme';
-import { createAccountEmailSchema, createPasswordSchema } from './rules';
+import { createAccountEmailSchema, createPasswordSchema } from '../../utils/credentialSchemas';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');

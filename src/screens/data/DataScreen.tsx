@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TWO_COLUMN_MAX_WIDTH, TwoColumns } from '../../components/common/TwoColumns';
 import { Avatar, Banner, Card, ListRow, Screen, Section } from '../../components/ui';
 import type { StaffScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Dataset } from '../../services/api/schema';
 import { DatasetCard } from './components/DatasetCard';
 import { ResetSheet } from './components/ResetSheet';
-import { TWO_COLUMN_MAX_WIDTH, TwoColumns } from './components/TwoColumns';
 import { DATASETS } from './datasets';
 import { useDatasetCounts } from './useDatasetCounts';
 

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TWO_COLUMN_MAX_WIDTH } from '../../components/common/TwoColumns';
 import { Screen, showToast } from '../../components/ui';
 import type { StaffScreenProps } from '../../navigation/types';
 import { useDevice } from '../../services/device/DeviceContext';
 import type { PickedFile } from '../../services/device/types';
 import { FileImport } from './components/FileImport';
 import { ImportGuide } from './components/ImportGuide';
-import { TWO_COLUMN_MAX_WIDTH } from './components/TwoColumns';
 
 export function ImportScreen({ navigation, route }: StaffScreenProps<'Import'>): ReactElement {
   const { dataset } = route.params;

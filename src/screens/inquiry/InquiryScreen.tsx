@@ -18,6 +18,7 @@ import { useAppConfig } from '../../config';
 import { useDevice } from '../../services/device/DeviceContext';
 import { useSchoolStore } from '../../store/schoolStore';
 import { spacing } from '../../styles/theme';
+import { NoMailAppSheet } from './components/NoMailAppSheet';
 import {
   buildInquiryMail,
   createInquirySchema,
@@ -25,7 +26,6 @@ import {
   type InquiryMail,
   type InquiryValues,
 } from './inquiryMail';
-import { NoMailAppSheet } from './NoMailAppSheet';
 
 export function InquiryScreen(): ReactElement {
   const { t } = useTranslation('inquiry');

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { i18n } from '../../i18n';
 import type { SchoolResponse } from '../../services/api/schema';
 import { PIN_LENGTH } from '../../store/lockStore';
+import { createDigitsSchema } from '../../utils/credentialSchemas';
 import { isEmailAddress } from '../../utils/email';
 import { createTextSchema } from '../../utils/textSchema';
-import { createDigitsSchema } from '../auth/rules';
 
 export function createPinSchema(): z.ZodString {
   return createDigitsSchema(PIN_LENGTH, i18n.t('pin.invalid', { ns: 'settings' }));

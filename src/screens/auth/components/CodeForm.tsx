@@ -11,7 +11,11 @@ import { Button, FormTextField, showToast } from '../../../components/ui';
 import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
 import { setFormError } from '../../../services/api/errorMessages';
 import { spacing } from '../../../styles/theme';
-import { createDigitsSchema, createNewPasswordSchema, MIN_PASSWORD_LENGTH } from '../rules';
+import {
+  createDigitsSchema,
+  createNewPasswordSchema,
+  MIN_PASSWORD_LENGTH,
+} from '../../../utils/credentialSchemas';
 
 const CODE_LENGTH = 6;
 

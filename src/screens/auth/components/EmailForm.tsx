@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
 import { Button, FormTextField } from '../../../components/ui';
 import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
-import { createAccountEmailSchema } from '../rules';
+import { createAccountEmailSchema } from '../../../utils/credentialSchemas';
 
 interface EmailFormProps {
   initialEmail: string;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TwoColumns } from '../../../components/common/TwoColumns';
 import { Badge, Card, EmptyState, Section, Text } from '../../../components/ui';
 import { useCsvDownload } from '../../../hooks/useCsvExport';
 import { getLanguage } from '../../../i18n';
 import type { CsvField, Dataset } from '../../../services/api/schema';
 import { spacing } from '../../../styles/theme';
 import { datasetInfo } from '../datasets';
-import { TwoColumns } from './TwoColumns';
 
 interface ImportGuideProps {
   dataset: Dataset;

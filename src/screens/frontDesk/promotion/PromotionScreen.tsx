@@ -23,9 +23,9 @@ import type { StaffScreenProps } from '../../../navigation/types';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { buildPromotionRequest, fetchPromotionPreview } from '../../../services/api/frontDesk';
 import { DAY_MS } from '../../../utils/dates';
-import { GradeRow } from './GradeRow';
+import { GradeRow } from './components/GradeRow';
+import { WithdrawalsCard } from './components/WithdrawalsCard';
 import { buildPromotionPlan, getSuggestedDecision, needsDecision, type Decision } from './promotionPlan';
-import { WithdrawalsCard } from './WithdrawalsCard';
 
 /** A second promotion within this time is probably a mistake. */
 const RECENT_PROMOTION_MS = 300 * DAY_MS;

@@ -9,10 +9,10 @@ import { fetchToday } from '../../../services/api/frontDesk';
 import { useRosterStore } from '../../../store/rosterStore';
 import { spacing } from '../../../styles/theme';
 import { MINUTE_MS } from '../../../utils/dates';
-import { BoardList } from './BoardList';
-import { EntrySheet } from './EntrySheet';
+import { BoardList } from './components/BoardList';
+import { EntrySheet } from './components/EntrySheet';
+import { TodayNotices } from './components/TodayNotices';
 import { buildBoard, type BoardEntry, type SectionName } from './todayBoard';
-import { TodayNotices } from './TodayNotices';
 
 const PHONE_SECTIONS: SectionName[] = ['expected', 'present', 'left', 'absent', 'missedCheckOuts'];
 const TABLET_COLUMNS: SectionName[][] = [

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { EVENT_APPEARANCE } from '../../../components/common/eventAppearance';
 import { Avatar, Button, Icon, Text, Touchable } from '../../../components/ui';
 import { ModalLayer } from '../../../components/ui/ModalLayer';
 import { useIdleTimeout } from '../../../hooks/useIdleTimeout';
@@ -11,7 +12,6 @@ import { colors, radius, spacing, tones } from '../../../styles/theme';
 import { SECOND_MS } from '../../../utils/dates';
 import type { Tap } from '../useCheckIn';
 import { CountdownRing } from './CountdownRing';
-import { EVENT_APPEARANCE } from './eventAppearance';
 
 const COUNTDOWN_MS = 3 * SECOND_MS;
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EVENT_APPEARANCE } from '../../../components/common/eventAppearance';
 import { Avatar, Button, Card, type IconName, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { getErrorCodeMessage } from '../../../services/api/errorMessages';
@@ -9,7 +10,6 @@ import type { EventCreate, EventType } from '../../../services/api/schema';
 import { canReassign } from '../../../services/sync/queue';
 import type { QueueEntry, QueueRequest } from '../../../services/sync/queueEntry';
 import { colors, spacing } from '../../../styles/theme';
-import { EVENT_APPEARANCE } from './eventAppearance';
 
 type EntryKind = Exclude<QueueRequest['kind'], 'event'> | EventType;
 

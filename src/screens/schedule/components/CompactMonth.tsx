@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../styles/theme';
-import { DottedDay } from './days';
+import { DottedDay } from './DayCells';
 import { MonthCalendar } from './MonthCalendar';
 import { Panel } from './Panel';
 import { PeriodHeader } from './PeriodHeader';

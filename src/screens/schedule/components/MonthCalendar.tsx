@@ -5,7 +5,7 @@ import { Calendar } from 'react-native-calendars';
 import { colors } from '../../../styles/theme';
 import { getMonthStart } from '../../../utils/calendarDates';
 import { useScheduleContext } from '../ScheduleContext';
-import type { DayComponent } from './days';
+import type { DayComponent } from './DayCells';
 
 const calendarTheme = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };
 

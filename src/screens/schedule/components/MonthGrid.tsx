@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import {
   DAYS_PER_WEEK,
   getMonthGridRange,
@@ -10,8 +11,7 @@ import {
 } from '../../../utils/calendarDates';
 import { assignLanes } from '../layout/lanes';
 import { useScheduleContext } from '../ScheduleContext';
-import { useMeasuredSize } from '../useMeasuredSize';
-import { GridDay, MonthRowHeightContext } from './days';
+import { GridDay, MonthRowHeightContext } from './DayCells';
 import { LANE_HEIGHT } from './gridMetrics';
 import { LaneBars } from './LaneBars';
 import { MonthCalendar } from './MonthCalendar';

@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactElement, useEffect, useEffectEvent, useRef
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/ui';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { colors } from '../../../styles/theme';
 import {
   countMinutesBetween,
@@ -14,7 +15,6 @@ import {
 } from '../../../utils/calendarDates';
 import { getFirstVisibleMinute, getTimeBlocks } from '../layout/timeBlocks';
 import { useScheduleContext } from '../ScheduleContext';
-import { useMeasuredSize } from '../useMeasuredSize';
 import { AllDayRow } from './AllDayRow';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { GRID_FONT_SCALE, TIME_GUTTER_WIDTH } from './gridMetrics';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { colors } from '../../../styles/theme';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../../utils/calendarDates';
 import { useScheduleContext } from '../ScheduleContext';
-import { useMeasuredSize } from '../useMeasuredSize';
-import type { DayComponent } from './days';
+import type { DayComponent } from './DayCells';
 import { COMPACT_DAY_HEIGHT } from './gridMetrics';
 import { WeekdayRow } from './WeekdayRow';
 

@@ -17,6 +17,7 @@ import {
 import type { ScheduleItemResponse } from '../../../services/api/schema';
 import type { QueueRequest } from '../../../services/sync/queueEntry';
 import { getDatePart } from '../../../utils/calendarDates';
+import type { ScopeQuestion } from './components/ScopeSheet';
 import {
   createItemSchema,
   getChanges,
@@ -25,7 +26,6 @@ import {
   type ItemFormValues,
   toItemFields,
 } from './itemForm';
-import type { ScopeQuestion } from './ScopeSheet';
 
 interface ItemEditor {
   form: UseFormReturn<ItemFormValues>;

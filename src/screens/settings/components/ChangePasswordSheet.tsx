@@ -9,7 +9,11 @@ import { Banner, Button, FormTextField, Sheet, showToast } from '../../../compon
 import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
 import { changePassword } from '../../../services/api/auth';
 import { replaceToken } from '../../../store/authStore';
-import { createNewPasswordSchema, createPasswordSchema, MIN_PASSWORD_LENGTH } from '../../auth/rules';
+import {
+  createNewPasswordSchema,
+  createPasswordSchema,
+  MIN_PASSWORD_LENGTH,
+} from '../../../utils/credentialSchemas';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common']);

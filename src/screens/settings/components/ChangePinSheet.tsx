@@ -9,7 +9,7 @@ import { Button, FormTextField, Sheet, showToast } from '../../../components/ui'
 import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
 import { changePin } from '../../../services/api/school';
 import { setSchool } from '../../../store/schoolStore';
-import { createPasswordSchema } from '../../auth/rules';
+import { createPasswordSchema } from '../../../utils/credentialSchemas';
 import { createPinSchema } from '../schoolForm';
 
 export function ChangePinSheet({ onClose }: { onClose: () => void }): ReactElement {

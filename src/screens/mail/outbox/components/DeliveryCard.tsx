@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { STATUS_TONES } from '../../../../components/common/mailAppearance';
 import { Badge, Button, Card, ListRow, Text } from '../../../../components/ui';
 import { useDates } from '../../../../hooks/useDates';
 import { retryDelivery } from '../../../../services/api/messages';
 import type { DeliveryResponse } from '../../../../services/api/schema';
 import { spacing, tones } from '../../../../styles/theme';
 import { reportRetry } from '../actions';
-import { STATUS_TONES } from '../appearance';
 
 interface DeliveryCardProps {
   delivery: DeliveryResponse;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_TONES } from '../../../../components/common/mailAppearance';
 import { Banner, Field, Sheet, Text } from '../../../../components/ui';
 import { useDates } from '../../../../hooks/useDates';
 import type { DeliveryResponse } from '../../../../services/api/schema';
 import { MailCard } from '../../components/MailCard';
-import { STATUS_TONES } from '../appearance';
 
 interface DeliverySheetProps {
   delivery: DeliveryResponse;

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KIND_AVATARS, STATUS_TONES } from '../../../../components/common/mailAppearance';
 import { Avatar, Badge, Banner, Button, Card, ListRow, ProgressBar, Text } from '../../../../components/ui';
 import { useDates } from '../../../../hooks/useDates';
 import { retryMessage } from '../../../../services/api/messages';
 import type { MessageResponse } from '../../../../services/api/schema';
 import { colors, spacing } from '../../../../styles/theme';
 import { reportRetry } from '../actions';
-import { KIND_AVATARS, STATUS_TONES } from '../appearance';
 
 interface MessageCardProps {
   message: MessageResponse;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DELIVERY_STATUSES } from '../../../../components/common/mailAppearance';
 import { Chip, EmptyState, ErrorState, SectionTitle, SkeletonList } from '../../../../components/ui';
 import { useLayout } from '../../../../hooks/useLayout';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
@@ -11,7 +12,6 @@ import { getErrorMessage } from '../../../../services/api/errorMessages';
 import { fetchDeliveries, fetchMessage } from '../../../../services/api/messages';
 import type { DeliveryStatus } from '../../../../services/api/schema';
 import { spacing } from '../../../../styles/theme';
-import { DELIVERY_STATUSES } from '../appearance';
 import { DeliveryCard } from './DeliveryCard';
 import { DeliverySheet } from './DeliverySheet';
 import { MessageSummary } from './MessageSummary';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KIND_AVATARS, STATUS_TONES } from '../../../../components/common/mailAppearance';
 import { Avatar, Badge, Button, ListRow, ProgressBar } from '../../../../components/ui';
 import { useDates } from '../../../../hooks/useDates';
 import { retryMessage } from '../../../../services/api/messages';
@@ -9,7 +10,6 @@ import type { MessageResponse } from '../../../../services/api/schema';
 import { spacing } from '../../../../styles/theme';
 import { MailCard } from '../../components/MailCard';
 import { cancelUnsentDeliveries, reportRetry } from '../actions';
-import { KIND_AVATARS, STATUS_TONES } from '../appearance';
 
 /** A message's text and overall status, with the actions that apply to all of its deliveries. */
 export function MessageSummary({ message }: { message: MessageResponse }): ReactElement {

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DELIVERY_STATUSES, MESSAGE_KINDS } from '../../../../components/common/mailAppearance';
 import { Chip, OptionSheet, type SelectOption } from '../../../../components/ui';
 import type { MessageFilter } from '../../../../services/api/messages';
 import { spacing } from '../../../../styles/theme';
-import { DELIVERY_STATUSES, MESSAGE_KINDS } from '../appearance';
 
 interface OutboxFiltersProps {
   filter: MessageFilter;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Banner, Button, Card, ListRow, Section } from '../../../../components/ui';
 import { useDates } from '../../../../hooks/useDates';
+import { useMailStatus } from '../../../../hooks/useMailStatus';
 import { retryFailedDeliveries } from '../../../../services/api/messages';
 import { isWaiting } from '../../../../services/sync/queueEntry';
-import { useMailStatus } from '../../../../services/sync/useMailStatus';
 import { useQueueStore } from '../../../../store/queueStore';
 import { spacing } from '../../../../styles/theme';
 import { cancelWaitingMessage, reportRetry } from '../actions';

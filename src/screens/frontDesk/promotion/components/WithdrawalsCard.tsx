@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '../../../components/common/ActionBar';
-import { Avatar, Card, ListRow, Sheet } from '../../../components/ui';
-import { useActiveStudents } from '../../../hooks/useActiveStudents';
-import { StudentChecklist } from '../components/StudentChecklist';
+import { ActionBar } from '../../../../components/common/ActionBar';
+import { Avatar, Card, ListRow, Sheet } from '../../../../components/ui';
+import { useActiveStudents } from '../../../../hooks/useActiveStudents';
+import { StudentChecklist } from '../../components/StudentChecklist';
 
 interface WithdrawalsCardProps {
   studentIds: string[];

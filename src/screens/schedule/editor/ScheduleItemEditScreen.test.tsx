@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createScheduleItem } from '../../../dev/testing/apiRecords';
-import { renderWithProviders } from '../../../dev/testing/render';
+import { createScheduleItem } from '../../../../dev/testing/apiRecords';
+import { renderWithProviders } from '../../../../dev/testing/render';
 import {
   createErrorResponse,
   startTestSession,
   stubApi,
   type StubResponse,
-} from '../../../dev/testing/session';
+} from '../../../../dev/testing/session';
 import { ScheduleItemEditScreen } from './ScheduleItemEditScreen';
 
 async function renderEditor(routeParams: object, writeResponse: StubResponse = { status: 200 }) {

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ListRow, OptionSheet, TextField } from '../../../components/ui';
-import { spacing, type Tone } from '../../../styles/theme';
-import { OUTCOMES, type DecidedGroup, type Decision } from './promotionPlan';
+import { Chip, ListRow, OptionSheet, TextField } from '../../../../components/ui';
+import { spacing, type Tone } from '../../../../styles/theme';
+import { OUTCOMES, type DecidedGroup, type Decision } from '../promotionPlan';
 
 const MAX_GRADE_LENGTH = 50;
 const OUTCOME_TONES: Record<(typeof OUTCOMES)[number], Tone> = {

@@ -2,15 +2,15 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { showSubmitToast } from '../../../components/common/showSubmitToast';
-import { Avatar, Badge, Button, Card, ListRow, Text } from '../../../components/ui';
-import { useDates } from '../../../hooks/useDates';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { buildLateMailRequest } from '../../../services/api/frontDesk';
-import type { StudentResponse, TodayExpectation } from '../../../services/api/schema';
-import { colors, spacing } from '../../../styles/theme';
-import { formatGradeAndNumber } from '../../../utils/studentLabels';
-import type { BoardEntry } from './todayBoard';
+import { showSubmitToast } from '../../../../components/common/showSubmitToast';
+import { Avatar, Badge, Button, Card, ListRow, Text } from '../../../../components/ui';
+import { useDates } from '../../../../hooks/useDates';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { buildLateMailRequest } from '../../../../services/api/frontDesk';
+import type { StudentResponse, TodayExpectation } from '../../../../services/api/schema';
+import { colors, spacing } from '../../../../styles/theme';
+import { formatGradeAndNumber } from '../../../../utils/studentLabels';
+import type { BoardEntry } from '../todayBoard';
 
 export function EntryCard({ entry, onPress }: { entry: BoardEntry; onPress: () => void }): ReactElement {
   const { t } = useTranslation('frontDesk');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { i18n } from '../../i18n';
-import { createEmailSchema } from '../../utils/email';
+import { i18n } from '../i18n';
+import { createEmailSchema } from './email';
 
 export const MIN_PASSWORD_LENGTH = 8;
 

@@ -3,13 +3,13 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CorrectEventSheet } from '../../../components/common/CorrectEventSheet';
-import { RecordEventSheet } from '../../../components/common/RecordEventSheet';
-import { showSubmitToast } from '../../../components/common/showSubmitToast';
-import { Avatar, ListRow, Sheet, type IconName } from '../../../components/ui';
-import { useSubmit } from '../../../hooks/useSubmit';
-import { buildAbsenceRequest } from '../../../services/api/frontDesk';
-import type { BoardEntry } from './todayBoard';
+import { CorrectEventSheet } from '../../../../components/common/CorrectEventSheet';
+import { RecordEventSheet } from '../../../../components/common/RecordEventSheet';
+import { showSubmitToast } from '../../../../components/common/showSubmitToast';
+import { Avatar, ListRow, Sheet, type IconName } from '../../../../components/ui';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { buildAbsenceRequest } from '../../../../services/api/frontDesk';
+import type { BoardEntry } from '../todayBoard';
 
 type CorrectedEvent = ComponentProps<typeof CorrectEventSheet>['event'];
 

@@ -3,17 +3,17 @@ import { type UseFormReturn, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField, SwitchRow } from '../../../components/ui';
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../styles/theme';
+import { DateTimeField, SwitchRow } from '../../../../components/ui';
+import { useLayout } from '../../../../hooks/useLayout';
+import { spacing } from '../../../../styles/theme';
 import {
   countMinutesBetween,
   getClockTime,
   getDatePart,
   shiftByMinutes,
   type WallClock,
-} from '../../../utils/calendarDates';
-import { hasOrderedTimes, type ItemFormValues } from './itemForm';
+} from '../../../../utils/calendarDates';
+import { hasOrderedTimes, type ItemFormValues } from '../itemForm';
 
 export function TimeFields({ form }: { form: UseFormReturn<ItemFormValues> }): ReactElement {
   const { t } = useTranslation('schedule');

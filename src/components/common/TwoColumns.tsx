@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../../../hooks/useLayout';
-import { spacing } from '../../../styles/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../styles/theme';
 
 export const TWO_COLUMN_MAX_WIDTH = 1040;
 

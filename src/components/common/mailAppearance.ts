@@ -1,6 +1,6 @@
-import type { IconName } from '../../../components/ui';
-import type { DeliveryStatus, MessageKind } from '../../../services/api/schema';
-import type { Tone } from '../../../styles/theme';
+import type { DeliveryStatus, MessageKind } from '../../services/api/schema';
+import type { Tone } from '../../styles/theme';
+import type { IconName } from '../ui';
 
 export const STATUS_TONES: Record<DeliveryStatus, Tone> = {
   queued: 'primary',

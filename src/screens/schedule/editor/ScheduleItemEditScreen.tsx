@@ -3,16 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormErrorBanner } from '../../components/common/FormErrorBanner';
-import { TemplatePickerSheet } from '../../components/common/TemplatePickerSheet';
-import { Banner, Button, Card, FormScreen, FormTextField, SwitchRow } from '../../components/ui';
-import type { StaffScreenProps } from '../../navigation/types';
-import type { TemplateResponse } from '../../services/api/schema';
-import { CategoryField } from './editor/CategoryField';
-import { RepeatFields } from './editor/RepeatFields';
-import { ScopeSheet } from './editor/ScopeSheet';
-import { TimeFields } from './editor/TimeFields';
-import { useItemEditor } from './editor/useItemEditor';
+import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
+import { TemplatePickerSheet } from '../../../components/common/TemplatePickerSheet';
+import { Banner, Button, Card, FormScreen, FormTextField, SwitchRow } from '../../../components/ui';
+import type { StaffScreenProps } from '../../../navigation/types';
+import type { TemplateResponse } from '../../../services/api/schema';
+import { CategoryField } from './components/CategoryField';
+import { RepeatFields } from './components/RepeatFields';
+import { ScopeSheet } from './components/ScopeSheet';
+import { TimeFields } from './components/TimeFields';
+import { useItemEditor } from './useItemEditor';
 
 export function ScheduleItemEditScreen(): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, ListRow, Sheet } from '../../../components/ui';
-import { useDates } from '../../../hooks/useDates';
-import type { SeriesScope } from '../../../services/api/schema';
-import type { CalendarDate } from '../../../utils/calendarDates';
+import { Avatar, Card, ListRow, Sheet } from '../../../../components/ui';
+import { useDates } from '../../../../hooks/useDates';
+import type { SeriesScope } from '../../../../services/api/schema';
+import type { CalendarDate } from '../../../../utils/calendarDates';
 
 export interface ScopeQuestion {
   action: 'save' | 'delete';

@@ -4,11 +4,11 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField, Icon, Text, Touchable } from '../../../components/ui';
-import { fetchScheduleCategories } from '../../../services/api/schedule';
-import { colors, radius, sizes, spacing } from '../../../styles/theme';
-import { CATEGORY_PRESETS, getCategoryColors } from '../../../utils/categoryColors';
-import type { ItemFormValues } from './itemForm';
+import { FormTextField, Icon, Text, Touchable } from '../../../../components/ui';
+import { fetchScheduleCategories } from '../../../../services/api/schedule';
+import { colors, radius, sizes, spacing } from '../../../../styles/theme';
+import { CATEGORY_PRESETS, getCategoryColors } from '../../../../utils/categoryColors';
+import type { ItemFormValues } from '../itemForm';
 
 /** Free text, with the presets and the school's own categories as one-tap choices. */
 export function CategoryField({ control }: { control: Control<ItemFormValues> }): ReactElement {

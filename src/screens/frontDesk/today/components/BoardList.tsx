@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, SectionTitle, Text } from '../../../components/ui';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { sizes, spacing } from '../../../styles/theme';
+import { Button, Card, SectionTitle, Text } from '../../../../components/ui';
+import { usePullToRefresh } from '../../../../hooks/usePullToRefresh';
+import { sizes, spacing } from '../../../../styles/theme';
+import type { Board, BoardEntry, SectionName } from '../todayBoard';
 import { EntryCard } from './EntryCard';
-import type { Board, BoardEntry, SectionName } from './todayBoard';
 
 type Row = BoardEntry | SectionName;
 

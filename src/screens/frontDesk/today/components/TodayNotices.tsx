@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Text } from '../../../components/ui';
-import { useDates } from '../../../hooks/useDates';
-import { useNow } from '../../../hooks/useNow';
-import type { Today } from '../../../services/api/schema';
-import { MINUTE_MS } from '../../../utils/dates';
+import { Banner, Text } from '../../../../components/ui';
+import { useDates } from '../../../../hooks/useDates';
+import { useNow } from '../../../../hooks/useNow';
+import type { Today } from '../../../../services/api/schema';
+import { MINUTE_MS } from '../../../../utils/dates';
 
 const MAX_KIOSK_SILENCE_MS = 5 * MINUTE_MS;
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchMailStatus } from '../api/messages';
-import type { MailStatus } from '../api/schema';
+import { fetchMailStatus } from '../services/api/messages';
+import type { MailStatus } from '../services/api/schema';
 
 export function useMailStatus(): MailStatus | undefined {
   return useQuery({ queryKey: ['messages', 'status'], queryFn: fetchMailStatus }).data;

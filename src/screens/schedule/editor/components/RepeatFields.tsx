@@ -3,12 +3,12 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField, SwitchRow } from '../../../components/ui';
-import { useDates } from '../../../hooks/useDates';
-import { countOccurrences } from '../../../services/sync/pendingSchedule';
-import { spacing } from '../../../styles/theme';
-import { DAYS_PER_WEEK, getDatePart, shiftByDays } from '../../../utils/calendarDates';
-import { getDefaultRepeatUntil, isValidRepeatUntil, type ItemFormValues } from './itemForm';
+import { DateTimeField, SwitchRow } from '../../../../components/ui';
+import { useDates } from '../../../../hooks/useDates';
+import { countOccurrences } from '../../../../services/sync/pendingSchedule';
+import { spacing } from '../../../../styles/theme';
+import { DAYS_PER_WEEK, getDatePart, shiftByDays } from '../../../../utils/calendarDates';
+import { getDefaultRepeatUntil, isValidRepeatUntil, type ItemFormValues } from '../itemForm';
 
 export function RepeatFields({ control }: { control: Control<ItemFormValues> }): ReactElement {
   const { t } = useTranslation('schedule');

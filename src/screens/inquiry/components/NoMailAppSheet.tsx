@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Sheet, showToast, Text } from '../../components/ui';
-import { colors, radius, spacing } from '../../styles/theme';
-import type { InquiryMail } from './inquiryMail';
+import { Button, Sheet, showToast, Text } from '../../../components/ui';
+import { colors, radius, spacing } from '../../../styles/theme';
+import type { InquiryMail } from '../inquiryMail';
 
 interface NoMailAppSheetProps {
   mail: InquiryMail;
