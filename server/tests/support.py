@@ -7,15 +7,17 @@ from datetime import UTC, datetime
 from pathlib import Path
 from uuid import uuid4
 
+from sqlalchemy import text
+
 SERVER_DIRECTORY = Path(__file__).parents[1]
 PASSWORD = "correct-horse-battery"
 PIN = "1234"
 WAIT_TIMEOUT_SECONDS = 60
 
 
-def parse_jst(text):
+def parse_jst(value):
     """Parse "2027-01-11 16:00" as Japan Standard Time."""
-    return datetime.fromisoformat(f"{text}+09:00").astimezone(UTC)
+    return datetime.fromisoformat(f"{value}+09:00").astimezone(UTC)
 
 
 # A Monday that is not a public holiday.
@@ -29,6 +31,20 @@ def wait_until(predicate):
         assert time.monotonic() < deadline, f"predicate was false for {WAIT_TIMEOUT_SECONDS} seconds"
         time.sleep(0.02)
     return result
+
+
+def wait_for_lock_waiter(session_factory):
+    """Return once a transaction in the test's database is waiting for a lock."""
+    query = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+
+    def count_lock_waiters():
+        with session_factory() as session:
+            return session.scalar(query)
+
+    wait_until(count_lock_waiters)
 
 
 def read_json(response, expected_status=200):

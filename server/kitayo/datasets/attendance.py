@@ -69,7 +69,7 @@ def count_events(session: Session, school_id: UUID) -> int:
 
 
 def delete_events(session: Session, school_id: UUID) -> None:
-    """Point entries and messages stay; their foreign keys to the events become null."""
+    """Point entries and messages stay. The event_id of an automatic entry becomes null."""
     session.execute(delete(AttendanceEvent).where(AttendanceEvent.school_id == school_id))
     recompute_presence(session, school_id)
 

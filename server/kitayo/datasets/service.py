@@ -34,7 +34,8 @@ from kitayo.datasets.students import STUDENTS
 from kitayo.datasets.table import Table
 from kitayo.datasets.writer import write_csv
 from kitayo.schools.models import School
-from kitayo.students.service import lock_roster
+from kitayo.schools.service import lock_school
+from kitayo.students.locks import lock_students
 
 DEFINITIONS: Mapping[Dataset, DatasetDefinition] = {
     Dataset.STUDENTS: STUDENTS,
@@ -72,7 +73,7 @@ def import_dataset(
     )
     report = job.report
     if not missing_fields:
-        lock_roster(session, school.id)
+        lock_school(session, school.id)
         prefer_index_scans(session)
         definition.import_rows(job)
     if not is_dry_run and (report.created_count or report.updated_count):
@@ -128,7 +129,9 @@ def count_datasets(session: Session, school_id: UUID) -> DatasetCounts:
 
 
 def reset_dataset(session: Session, school_id: UUID, dataset: Dataset) -> None:
-    lock_roster(session, school_id)
+    lock_school(session, school_id)
+    # A correction locks its student before the event or entry, so the opposite order would deadlock.
+    lock_students(session, school_id, None)
     prefer_index_scans(session)
     DEFINITIONS[dataset].delete_records(session, school_id)
     _publish_changes(session, school_id, DEFINITIONS[dataset])

@@ -14,6 +14,7 @@ from kitayo.mail.models import Template, TemplateCategory
 from kitayo.mail.schemas import TemplateContent, TemplateCreate, TemplateUpdate
 from kitayo.mail.texts import TEXTS, MailText
 from kitayo.schools.models import School
+from kitayo.schools.service import lock_school
 
 AUTOMATIC_CATEGORIES = (TemplateCategory.ARRIVAL, TemplateCategory.DEPARTURE)
 DISPLAY_ORDER = (Template.built_in.desc(), Template.created_at, Template.position, Template.id)
@@ -53,7 +54,7 @@ def seed_built_in_templates(
     session: Session, school_id: UUID, contents: list[TemplateContent], now: datetime
 ) -> None:
     """Store `contents` as the school's built-in templates, unless it already has some."""
-    _lock_templates(session, school_id)
+    lock_school(session, school_id)
     if session.scalar(select(exists().where(Template.school_id == school_id, Template.built_in))):
         return
     session.add_all(
@@ -74,7 +75,7 @@ def create_template(session: Session, school_id: UUID, fields: TemplateCreate, n
     """Create the template. Return False, changing nothing, if fields.id was already processed."""
     if not claim_request_id(session, school_id, fields.id):
         return False
-    _lock_templates(session, school_id)
+    lock_school(session, school_id)
     template = Template(**fields.model_dump(exclude={"in_use"}), school_id=school_id, created_at=now)
     session.add(template)
     if fields.in_use:
@@ -84,7 +85,7 @@ def create_template(session: Session, school_id: UUID, fields: TemplateCreate, n
 
 
 def update_template(session: Session, school_id: UUID, template_id: UUID, fields: TemplateUpdate) -> Template:
-    _lock_templates(session, school_id)
+    lock_school(session, school_id)
     template = get_template(session, school_id, template_id)
     changes = fields.model_dump(exclude_unset=True, exclude={"in_use"})
     changes_category = changes.get("category", template.category) != template.category
@@ -103,16 +104,12 @@ def update_template(session: Session, school_id: UUID, template_id: UUID, fields
 
 
 def delete_template(session: Session, school_id: UUID, template_id: UUID) -> None:
-    _lock_templates(session, school_id)
+    lock_school(session, school_id)
     template = get_template(session, school_id, template_id)
     if template.built_in:
         raise ConflictError(ErrorCode.BUILT_IN_TEMPLATE, "A built-in template cannot be deleted.")
     session.delete(template)
     _finish_change(session, school_id)
-
-
-def _lock_templates(session: Session, school_id: UUID) -> None:
-    session.execute(select(School.id).where(School.id == school_id).with_for_update(key_share=True))
 
 
 def _put_in_use(session: Session, template: Template) -> None:

@@ -14,6 +14,7 @@ from kitayo.schedule.models import ScheduleItem
 from kitayo.schedule.schemas import ScheduleItemCreate, ScheduleItemUpdate, SeriesScope
 from kitayo.schedule.times import ItemTimes, normalize_times
 from kitayo.schools.models import School
+from kitayo.schools.service import lock_school
 
 MAX_SERIES_DAYS = 731
 MAX_CATEGORY_COUNT = 12
@@ -89,7 +90,8 @@ def update_items(
     session: Session, school: School, item_id: UUID, update: ScheduleItemUpdate, scope: SeriesScope
 ) -> ScheduleItem:
     """Apply the fields that `update` sets to the items in `scope`, and return item `item_id`."""
-    _lock_schedule(session, school.id)
+    # Two devices could otherwise both shift a series from the same date.
+    lock_school(session, school.id)
     item = get_item(session, school.id, item_id)
     targets = session.scalars(select(ScheduleItem).where(_is_in_scope(item, scope))).all()
     changes = update.model_dump(exclude_unset=True)
@@ -110,15 +112,10 @@ def update_items(
 
 
 def delete_items(session: Session, school_id: UUID, item_id: UUID, scope: SeriesScope) -> None:
-    _lock_schedule(session, school_id)
+    lock_school(session, school_id)
     item = get_item(session, school_id, item_id)
     session.execute(delete(ScheduleItem).where(_is_in_scope(item, scope)))
     publish_change(session, school_id, "schedule")
-
-
-def _lock_schedule(session: Session, school_id: UUID) -> None:
-    """Serialize edits until commit, so that two devices cannot both shift a series from the same date."""
-    session.execute(select(School.id).where(School.id == school_id).with_for_update(key_share=True))
 
 
 def _occupies_dates(first_day: date, last_day: date) -> ColumnElement[bool]:

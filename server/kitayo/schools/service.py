@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -21,6 +22,14 @@ def get_school(session: Session, operator: Operator) -> School:
     if school is None:
         raise NotFoundError("The operator has no school.", code=ErrorCode.SCHOOL_NOT_SET_UP)
     return school
+
+
+def lock_school(session: Session, school_id: UUID) -> None:
+    """Serialize staff edits of the school's data until commit. Check-ins do not take this lock.
+
+    The lock order is the school, then its students by id, then the rows that belong to those students.
+    """
+    session.execute(select(School.id).where(School.id == school_id).with_for_update(key_share=True))
 
 
 def create_school(session: Session, operator: Operator, fields: SchoolCreate, now: datetime) -> School:

@@ -9,11 +9,11 @@ from sqlalchemy.orm import Session
 
 from kitayo.core.database import is_any_of
 from kitayo.core.notify import publish_change
+from kitayo.schools.service import lock_school
 from kitayo.students.grades import get_grade_sort_key, suggest_next_grade
 from kitayo.students.locks import lock_students
 from kitayo.students.models import Promotion, Student
 from kitayo.students.promotion_schemas import PromotionCreate, PromotionGroup, PromotionPreview
-from kitayo.students.service import lock_roster
 
 
 def preview_promotion(session: Session, school_id: UUID) -> PromotionPreview:
@@ -44,7 +44,7 @@ def apply_promotion(session: Session, school_id: UUID, fields: PromotionCreate, 
     Each change names its students and their current grade, so two devices that apply the same preview under
     different ids also promote only once.
     """
-    lock_roster(session, school_id)
+    lock_school(session, school_id)
     if promotion := session.get(Promotion, (school_id, fields.id)):
         return promotion
     update_active = update(Student).where(lock_students(session, school_id, None), Student.active)

@@ -10,7 +10,7 @@ from kitayo.core.errors import ConflictError, ErrorCode, NotFoundError
 from kitayo.core.idempotency import claim_request_id
 from kitayo.core.notify import publish_change
 from kitayo.core.text import create_matching_key
-from kitayo.schools.models import School
+from kitayo.schools.service import lock_school
 from kitayo.students.locks import lock_students
 from kitayo.students.models import Guardian, Student
 from kitayo.students.schemas import (
@@ -33,16 +33,11 @@ def get_student(session: Session, school_id: UUID, student_id: UUID, *, lock: bo
     return student
 
 
-def lock_roster(session: Session, school_id: UUID) -> None:
-    """Serialize changes to the school's roster until commit. Check-ins do not take this lock."""
-    session.execute(select(School.id).where(School.id == school_id).with_for_update(key_share=True))
-
-
 def create_student(session: Session, school_id: UUID, fields: StudentCreate, now: datetime) -> bool:
     """Create the student. Return False, changing nothing, if fields.id was already processed."""
     if not claim_request_id(session, school_id, fields.id):
         return False
-    lock_roster(session, school_id)
+    lock_school(session, school_id)
     _check_identity(session, school_id, fields.id, fields.name, fields.student_no)
     student = Student(
         **fields.model_dump(exclude={"guardians", "expected_days"}),
@@ -59,7 +54,7 @@ def create_student(session: Session, school_id: UUID, fields: StudentCreate, now
 
 
 def update_student(session: Session, school_id: UUID, student_id: UUID, fields: StudentUpdate) -> None:
-    lock_roster(session, school_id)
+    lock_school(session, school_id)
     student = get_student(session, school_id, student_id, lock=True)
     changes = fields.model_dump(exclude_unset=True, exclude={"guardians", "expected_days"})
     if changes.keys() & {"name", "student_no"}:
@@ -78,6 +73,8 @@ def update_student(session: Session, school_id: UUID, student_id: UUID, fields: 
 
 def set_expected_days(session: Session, school_id: UUID, fields: ExpectedDaysUpdate) -> None:
     """Replace the expected days of each of fields.student_ids that exists."""
+    # A running import would otherwise write back the days that it read earlier.
+    lock_school(session, school_id)
     condition = lock_students(session, school_id, fields.student_ids)
     session.execute(
         update(Student).where(condition).values(expected_days=encode_expected_days(fields.expected_days))
@@ -88,7 +85,7 @@ def set_expected_days(session: Session, school_id: UUID, fields: ExpectedDaysUpd
 
 def delete_student(session: Session, school_id: UUID, student_id: UUID) -> None:
     """Delete the student. Foreign keys cascade to guardians, events and point entries."""
-    lock_roster(session, school_id)
+    lock_school(session, school_id)
     session.delete(get_student(session, school_id, student_id))
     session.flush()
     publish_change(session, school_id, "students", [student_id])
