@@ -41,6 +41,7 @@ def test_date_spelling_is_read(cell, expected):
         (parse_boolean, "はい", True),
         (parse_boolean, "いいえ", False),
         (parse_student_no, "1,001", "1001"),
+        (parse_student_no, "1 001", "1001"),
         (parse_student_no, "1001.0", "1001"),
         (parse_student_no, "3.10", "3.10"),
         (parse_amount, "＋５", 5),
