@@ -1,45 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { usePullToRefresh } from './usePullToRefresh';
+import type { Topic } from '../services/sync/queueEntry';
 
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | null) => Promise<{ items: Item[]; nextCursor: string | null }>;
+  /** Further topics whose changes refetch the list. */
+  topics?: Topic[];
+  enabled?: boolean;
 }
 
 export interface PagedQuery<Item> {
   items: Item[];
   isPending: boolean;
   error: Error | null;
-  refetch: () => void;
-  /** Spread on the list, to load the next page at its end and to refresh on a pull. */
-  listProps: ReturnType<typeof usePullToRefresh> & { onEndReached: () => void };
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  refetch: () => Promise<unknown>;
+  loadNextPage: () => Promise<void>;
 }
 
-/** Fetches a cursor-paged list, and joins the pages that are loaded. */
-export function usePagedQuery<Item>(
-  queryKey: QueryKey,
-  fetchPage: (cursor: string | null) => Promise<Page<Item>>,
-): PagedQuery<Item> {
-  const { data, isPending, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+/** Fetches a cursor-paged list, and joins the pages that are loaded. It is not refetched while its screen is hidden. */
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  topics,
+  enabled = true,
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isFocused = useIsFocused();
+  const query = useInfiniteQuery({
     queryKey,
+    meta: { topics },
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: enabled && isFocused,
   });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const refreshProps = usePullToRefresh(refetch);
-
-  function loadNextPage(): void {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
-
-  return {
-    items,
+  const {
+    data,
     isPending,
     error,
-    refetch: () => void refetch(),
-    listProps: { ...refreshProps, onEndReached: loadNextPage },
-  };
+    hasNextPage,
+    isRefetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    refetch,
+  } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+
+  async function loadNextPage(): Promise<void> {
+    if (!hasNextPage || isFetchingNextPage) return;
+    await query.fetchNextPage();
+    // fetchNextPage cancels a running refetch.
+    if (isRefetching) await refetch();
+  }
+
+  return { items, isPending, error, isFetchingNextPage, isFetchNextPageError, refetch, loadNextPage };
 }

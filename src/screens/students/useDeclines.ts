@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { DecliningStudent } from '../../services/api/schema';
@@ -14,6 +15,6 @@ export function useDeclines(enabled: boolean): UseQueryResult<DeclinesById> {
     queryKey: ['attendance', 'declining'],
     queryFn: fetchDecliningStudents,
     select: indexByStudentId,
-    enabled,
+    enabled: useIsFocused() && enabled,
   });
 }

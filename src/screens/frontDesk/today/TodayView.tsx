@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function TodayView(): ReactElement {
     queryKey: ['attendance', 'today'],
     meta: { topics: ['schedule', 'school'] },
     queryFn: fetchToday,
+    enabled: useIsFocused(),
     // Lateness and the kiosk's last contact change without a notification.
     refetchInterval: MINUTE_MS,
   });

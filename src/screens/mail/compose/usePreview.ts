@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchPreview } from '../../../services/api/messages';
@@ -16,6 +17,7 @@ export function usePreview({ audience, subject, body }: Omit<Draft, 'kind'>): Us
     // The recipients change with the roster, not with the outbox.
     queryKey: ['students', 'mailPreview', request],
     queryFn: () => fetchPreview(request),
+    enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     staleTime: 0,
     gcTime: 0,

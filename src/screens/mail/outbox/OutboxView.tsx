@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NextPageStatus } from '../../../components/common/NextPageStatus';
 import { EmptyState, ErrorState, SectionTitle, SkeletonList, SplitView } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useToday } from '../../../hooks/useToday';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { fetchMessages, type MessageFilter } from '../../../services/api/messages';
@@ -28,7 +30,11 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
   const today = useToday();
   const [filter, setFilter] = useState(NO_FILTER);
   const [selectedId, setSelectedId] = useState<string>();
-  const messages = usePagedQuery(['messages', 'list', filter], (cursor) => fetchMessages(filter, cursor));
+  const messages = usePagedQuery({
+    queryKey: ['messages', 'list', filter],
+    fetchPage: (cursor) => fetchMessages(filter, cursor),
+  });
+  const refreshProps = usePullToRefresh(messages.refetch);
   // The first message is selected once, so that a newer one never replaces the detail that is being read.
   if (!selectedId && messages.items[0]) setSelectedId(messages.items[0].id);
 
@@ -69,7 +75,8 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
     <>
       <OutboxFilters filter={filter} onChange={setFilter} />
       <FlashList
-        {...messages.listProps}
+        {...refreshProps}
+        onEndReached={messages.loadNextPage}
         data={messages.items}
         extraData={selectedId}
         keyExtractor={(message) => message.id}
@@ -77,6 +84,7 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<UnsentMail />}
+        ListFooterComponent={<NextPageStatus query={messages} />}
         ListEmptyComponent={renderEmptyList()}
       />
     </>

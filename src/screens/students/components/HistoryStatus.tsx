@@ -1,39 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { NextPageStatus } from '../../../components/common/NextPageStatus';
 import { Card, EmptyState, ErrorState, SkeletonList } from '../../../components/ui';
+import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { getErrorMessage } from '../../../services/api/errorMessages';
-import { spacing } from '../../../styles/theme';
-import type { StudentActivity } from '../useStudentActivity';
 
 /** The loading, error or empty state under the loaded history rows. */
-export function HistoryStatus({ query }: { query: StudentActivity['history'] }): ReactElement | null {
+export function HistoryStatus({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const { t } = useTranslation('studentDetail');
-  if (query.isFetchingNextPage) return <SkeletonList rowCount={2} style={styles.nextPage} />;
-  if (query.isLoadingError || query.isFetchNextPageError) {
-    const retry = query.isLoadingError ? query.refetch : query.fetchNextPage;
+  if (query.items.length > 0) return <NextPageStatus query={query} />;
+  if (query.error) {
     return (
       <ErrorState
         compact
         title={t('history.failed')}
         message={getErrorMessage(query.error)}
-        onRetry={() => void retry()}
+        onRetry={query.refetch}
       />
     );
   }
-  if (query.data?.length) return null;
   return (
     <Card>
-      {query.data ? (
-        <EmptyState compact icon="history" title={t('history.empty')} message={t('history.emptyHint')} />
-      ) : (
+      {query.isPending ? (
         <SkeletonList rowCount={3} />
+      ) : (
+        <EmptyState compact icon="history" title={t('history.empty')} message={t('history.emptyHint')} />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  nextPage: { paddingHorizontal: spacing.lg },
-});

@@ -34,7 +34,7 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
   );
   const today = useToday();
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
-  const items = history.data ?? [];
+  const { items } = history;
 
   const header = (
     <View style={styles.header}>
@@ -79,9 +79,7 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
         )}
         ListHeaderComponent={header}
         ListFooterComponent={isSaved ? <HistoryStatus query={history} /> : null}
-        onEndReached={() => {
-          if (history.hasNextPage && !history.isFetchingNextPage) void history.fetchNextPage();
-        }}
+        onEndReached={history.loadNextPage}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: gutter }}

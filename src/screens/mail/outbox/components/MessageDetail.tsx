@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -5,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DELIVERY_STATUSES } from '../../../../components/common/mailAppearance';
+import { NextPageStatus } from '../../../../components/common/NextPageStatus';
 import { Chip, EmptyState, ErrorState, SectionTitle, SkeletonList } from '../../../../components/ui';
 import { useLayout } from '../../../../hooks/useLayout';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
+import { usePullToRefresh } from '../../../../hooks/usePullToRefresh';
 import { getErrorMessage } from '../../../../services/api/errorMessages';
 import { fetchDeliveries, fetchMessage } from '../../../../services/api/messages';
 import type { DeliveryStatus } from '../../../../services/api/schema';
@@ -28,10 +31,13 @@ export function MessageDetail({ messageId }: { messageId: string }): ReactElemen
   } = useQuery({
     queryKey: ['messages', 'detail', messageId],
     queryFn: () => fetchMessage(messageId),
+    enabled: useIsFocused(),
   });
-  const deliveries = usePagedQuery(['messages', 'deliveries', messageId, status], (cursor) =>
-    fetchDeliveries(messageId, status, cursor),
-  );
+  const deliveries = usePagedQuery({
+    queryKey: ['messages', 'deliveries', messageId, status],
+    fetchPage: (cursor) => fetchDeliveries(messageId, status, cursor),
+  });
+  const refreshProps = usePullToRefresh(deliveries.refetch);
 
   if (!message && error)
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
@@ -75,7 +81,8 @@ export function MessageDetail({ messageId }: { messageId: string }): ReactElemen
   return (
     <>
       <FlashList
-        {...deliveries.listProps}
+        {...refreshProps}
+        onEndReached={deliveries.loadNextPage}
         data={deliveries.items}
         extraData={message}
         keyExtractor={(delivery) => delivery.id}
@@ -89,6 +96,7 @@ export function MessageDetail({ messageId }: { messageId: string }): ReactElemen
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: gutter }}
         ListHeaderComponent={header}
+        ListFooterComponent={<NextPageStatus query={deliveries} />}
         ListEmptyComponent={renderEmptyList()}
       />
       {openDelivery && <DeliverySheet delivery={openDelivery} onClose={() => setOpenDeliveryId(undefined)} />}
