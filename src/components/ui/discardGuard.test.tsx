@@ -1,19 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../dev/testing/render';
 import { Button, FormScreen, useDiscardGuard } from '.';
 
 function Editor({ isDirty }: { isDirty: boolean }) {
-  const navigation = useNavigation();
-  const allowLeaving = useDiscardGuard(isDirty);
-  function save() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeScreen = useDiscardGuard(isDirty);
   return (
     <FormScreen title="Editor">
-      <Button label="Save" onPress={save} />
+      <Button label="Save" onPress={closeScreen} />
     </FormScreen>
   );
 }

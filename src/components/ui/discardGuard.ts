@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
 import { i18n } from '../../i18n';
 import { askConfirmation } from './overlayStore';
@@ -16,9 +16,9 @@ export function confirmDiscard(): Promise<boolean> {
 
 /**
  * While `isDirty`, asks before the back button, the back gesture or Android back removes the screen.
- * Call the returned function after a save or a delete, before navigating, to leave without the question.
+ * After a save or a delete, call the returned function to leave without the question, by default going back.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isRemovalAllowed = useRef(false);
   usePreventRemove(isDirty, ({ data }) => {
@@ -30,7 +30,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
-  return useCallback(() => {
+  return (navigate = navigation.goBack) => {
     isRemovalAllowed.current = true;
-  }, []);
+    // The user may have left while a slow request was waiting.
+    if (navigation.isFocused()) navigate();
+  };
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +14,10 @@ import { useSchoolEditor } from './useSchoolEditor';
 
 export function SchoolProfileScreen(): ReactElement | null {
   const { t } = useTranslation(['settings', 'common']);
-  const navigation = useNavigation();
   const { school, updateSchool } = useSchoolEditor();
   const [initialValues] = useState(() => (school ? toProfileValues(school) : undefined));
   const form = useForm({ resolver: zodResolver(createSchoolProfileSchema()), defaultValues: initialValues });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const closeScreen = useDiscardGuard(form.formState.isDirty);
   if (!initialValues) return null;
 
   const save = async (values: SchoolProfileValues): Promise<void> => {
@@ -29,8 +27,7 @@ export function SchoolProfileScreen(): ReactElement | null {
       if (result.status === 'refused') return setFormError(form, result.error);
       showSubmitToast(result, t('common:saved'));
     }
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   };
 
   return (

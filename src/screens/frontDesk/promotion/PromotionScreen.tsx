@@ -19,7 +19,6 @@ import {
 import { useDates } from '../../../hooks/useDates';
 import { useNow } from '../../../hooks/useNow';
 import { useSubmit } from '../../../hooks/useSubmit';
-import type { StaffScreenProps } from '../../../navigation/types';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { buildPromotionRequest, fetchPromotionPreview } from '../../../services/api/frontDesk';
 import { DAY_MS } from '../../../utils/dates';
@@ -30,20 +29,25 @@ import { buildPromotionPlan, getSuggestedDecision, needsDecision, type Decision 
 /** A second promotion within this time is probably a mistake. */
 const RECENT_PROMOTION_MS = 300 * DAY_MS;
 
-export function PromotionScreen({ navigation }: StaffScreenProps<'Promotion'>): ReactElement {
+export function PromotionScreen(): ReactElement {
   const { t } = useTranslation('frontDesk', { keyPrefix: 'promotion' });
   const { formatDate } = useDates();
   const now = useNow();
-  // The key has no topic, so the preview does not change while the operator reviews it.
+  // A preview that was refetched after another device's promotion would promote everyone again.
   const {
     data: preview,
     error,
     refetch,
-  } = useQuery({ queryKey: ['promotionPreview'], queryFn: fetchPromotionPreview, gcTime: 0 });
+  } = useQuery({
+    queryKey: ['promotionPreview'],
+    queryFn: fetchPromotionPreview,
+    staleTime: 'static',
+    gcTime: 0,
+  });
   const [requestId] = useState(randomUUID);
   const [decisions, setDecisions] = useState(new Map<string | null, Decision>());
   const [withdrawingIds, setWithdrawingIds] = useState<string[]>([]);
-  const allowLeaving = useDiscardGuard(decisions.size > 0 || withdrawingIds.length > 0);
+  const closeScreen = useDiscardGuard(decisions.size > 0 || withdrawingIds.length > 0);
   const { submit, isSubmitting } = useSubmit();
 
   if (!preview?.groups.length) {
@@ -82,9 +86,7 @@ export function PromotionScreen({ navigation }: StaffScreenProps<'Promotion'>): 
     if (!isConfirmed) return;
     const result = await submit(buildPromotionRequest({ id: requestId, ...changes }, t('title')));
     showSubmitToast(result, t('done'));
-    if (result.status === 'refused') return;
-    allowLeaving();
-    navigation.goBack();
+    if (result.status !== 'refused') closeScreen();
   }
 
   return (

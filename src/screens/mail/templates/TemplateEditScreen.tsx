@@ -32,7 +32,7 @@ import { MailTextFields } from '../components/MailTextFields';
 import { createMailTextShape } from '../mailText';
 import { isAttendanceCategory, TEMPLATE_CATEGORIES } from './categories';
 
-export function TemplateEditScreen({ route, navigation }: StaffScreenProps<'TemplateEdit'>): ReactElement {
+export function TemplateEditScreen({ route }: StaffScreenProps<'TemplateEdit'>): ReactElement {
   const { t } = useTranslation('templates');
   const templates = useTemplates().data;
   // The form compares against the template as it was opened, not against later refetches.
@@ -50,15 +50,14 @@ export function TemplateEditScreen({ route, navigation }: StaffScreenProps<'Temp
   });
   const { control } = form;
   const category = useWatch({ control, name: 'category' });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const closeScreen = useDiscardGuard(form.formState.isDirty);
   const { submit, isSubmitting } = useSubmit();
 
   async function submitAndClose(request: QueueRequest, savedMessage: string): Promise<void> {
     const result = await submit(request);
     if (result.status === 'refused') return setFormError(form, result.error);
     showSubmitToast(result, savedMessage);
-    allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   const saveTemplate = form.handleSubmit(({ subject, body, inUse }) => {

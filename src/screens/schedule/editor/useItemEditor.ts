@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,24 +38,17 @@ interface ItemEditor {
 
 export function useItemEditor(params: StaffStackParamList['ScheduleItemEdit']): ItemEditor {
   const { t } = useTranslation(['schedule', 'common']);
-  const navigation = useNavigation();
   const { submit, isSubmitting } = useSubmit();
   const [scopeQuestion, setScopeQuestion] = useState<ScopeQuestion | null>(null);
   const defaultValues = params.item ? getItemValues(params.item) : getNewItemValues(params.start);
   const form = useForm({ defaultValues, mode: 'onChange', resolver: zodResolver(createItemSchema()) });
-  const allowRemoval = useDiscardGuard(form.formState.isDirty && !isSubmitting);
-
-  function closeEditor(): void {
-    allowRemoval();
-    // The user can leave while a slow request is waiting.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const closeScreen = useDiscardGuard(form.formState.isDirty && !isSubmitting);
 
   async function submitAndClose(request: QueueRequest, savedMessage?: string): Promise<void> {
     const result = await submit(request);
     if (result.status === 'refused') return setFormError(form, result.error);
     showSubmitToast(result, savedMessage);
-    closeEditor();
+    closeScreen();
   }
 
   async function saveValues(values: ItemFormValues): Promise<void> {
@@ -68,7 +60,7 @@ export function useItemEditor(params: StaffStackParamList['ScheduleItemEdit']): 
       );
     }
     const changes = getChanges(toItemFields(defaultValues), fields);
-    if (Object.keys(changes).length === 0) return closeEditor();
+    if (Object.keys(changes).length === 0) return closeScreen();
     if (item.seriesId === null) return submitAndClose(buildUpdateItemRequest(item, changes, 'this'));
     setScopeQuestion({
       action: 'save',

@@ -36,15 +36,15 @@ export function StudentEditor({ student }: { student: StudentResponse | undefine
   const [initialValues] = useState(() => toFormValues(student));
   const form = useForm({ defaultValues: initialValues, resolver: zodResolver(createStudentSchema()) });
   const { isDirty } = form.formState;
-  const allowRemoval = useDiscardGuard(isDirty);
+  const closeScreen = useDiscardGuard(isDirty);
 
   async function createStudent(values: StudentFormValues): Promise<void> {
     const result = await submit(buildCreateStudentRequest({ id: newStudentId, ...toStudentFields(values) }));
     if (result.status === 'refused') return setFormError(form, result.error);
     showSubmitToast(result, t('added', { name: values.name }));
-    allowRemoval();
-    if (navigation.isFocused())
-      navigation.navigate('Tabs', { screen: 'Students', params: { studentId: newStudentId } }, { pop: true });
+    closeScreen(() =>
+      navigation.navigate('Tabs', { screen: 'Students', params: { studentId: newStudentId } }, { pop: true }),
+    );
   }
 
   async function updateStudent(target: StudentResponse, values: StudentFormValues): Promise<void> {
@@ -54,8 +54,7 @@ export function StudentEditor({ student }: { student: StudentResponse | undefine
       if (result.status === 'refused') return setFormError(form, result.error);
       showSubmitToast(result);
     }
-    allowRemoval();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   async function deleteStudent(target: StudentResponse): Promise<void> {
@@ -69,8 +68,7 @@ export function StudentEditor({ student }: { student: StudentResponse | undefine
     const result = await submit(buildDeleteStudentRequest(target));
     showSubmitToast(result, t('remove.done', { name: target.name }));
     if (result.status === 'refused') return;
-    allowRemoval();
-    if (navigation.isFocused()) navigation.navigate('Tabs', undefined, { pop: true });
+    closeScreen(() => navigation.navigate('Tabs', undefined, { pop: true }));
   }
 
   const save = form.handleSubmit((values) =>
