@@ -16,6 +16,10 @@ interface SchoolState {
 
 export const useSchoolStore = create<SchoolState>(() => ({ school: null, status: 'loading' }));
 
+/** Orders the writes to the store, since responses can arrive in any order. */
+let lastSequence = 0;
+let appliedSequence = 0;
+
 export function selectTimeZone(state: SchoolState): string {
   return state.school?.timeZone ?? DEFAULT_TIME_ZONE;
 }
@@ -25,7 +29,13 @@ export async function loadSchool(): Promise<void> {
   useSchoolStore.setState({ school, status: school ? 'ready' : 'loading' });
 }
 
-export async function setSchool(school: SchoolResponse): Promise<void> {
+export function setSchool(school: SchoolResponse): Promise<void> {
+  return applySchool(school, ++lastSequence);
+}
+
+async function applySchool(school: SchoolResponse, sequence: number): Promise<void> {
+  if (sequence < appliedSequence) return;
+  appliedSequence = sequence;
   useSchoolStore.setState({ school, status: 'ready' });
   await saveCachedSchool(school).catch(logStorageError);
 }
@@ -33,9 +43,10 @@ export async function setSchool(school: SchoolResponse): Promise<void> {
 /** Fetches the school. Never rejects: a failure keeps the cached school or sets `status`. */
 export async function refreshSchool(): Promise<void> {
   const accountId = getAccountId();
+  const sequence = ++lastSequence;
   try {
     const { data } = await apiClient.get<SchoolResponse>('/school');
-    if (accountId === getAccountId()) await setSchool(data);
+    if (accountId === getAccountId()) await applySchool(data, sequence);
   } catch (error) {
     const { school, status } = useSchoolStore.getState();
     if (accountId !== getAccountId() || school || status === 'missing') return;

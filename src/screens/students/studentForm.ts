@@ -33,6 +33,7 @@ export function createStudentSchema() {
 }
 
 export type StudentFormValues = z.infer<ReturnType<typeof createStudentSchema>>;
+type GuardianValues = StudentFormValues['guardians'][number];
 
 function getSelfLabel(): string {
   return i18n.t('relations.self', { ns: 'studentEdit' });
@@ -42,7 +43,7 @@ export function formatRelation(relation: string | null): string {
   return relation === SELF_RELATION ? getSelfLabel() : (relation ?? '');
 }
 
-export function createGuardianValues(): StudentFormValues['guardians'][number] {
+export function createGuardianValues(): GuardianValues {
   return { guardianId: randomUUID(), name: '', email: '', relation: '', notify: true };
 }
 
@@ -82,7 +83,35 @@ export function toStudentFields(values: StudentFormValues): Omit<StudentCreate, 
   };
 }
 
-/** Omits unchanged fields, so that an edit does not overwrite what another device changed meanwhile. */
-export function toStudentUpdate(initialValues: StudentFormValues, values: StudentFormValues): StudentUpdate {
-  return pickChangedFields(toStudentFields(initialValues), toStudentFields(values));
+/** Applies the form's additions, removals and changed fields to the guardians that the student has now. */
+function mergeGuardians(
+  initial: GuardianValues[],
+  edited: GuardianValues[],
+  current: GuardianValues[],
+): GuardianValues[] {
+  const findIn = (guardians: GuardianValues[], { guardianId }: GuardianValues): GuardianValues | undefined =>
+    guardians.find((guardian) => guardian.guardianId === guardianId);
+  const remaining = current.flatMap((guardian) => {
+    const before = findIn(initial, guardian);
+    const after = findIn(edited, guardian);
+    if (!before) return after ?? guardian;
+    return after ? { ...guardian, ...pickChangedFields(before, after) } : [];
+  });
+  return [
+    ...remaining,
+    ...edited.filter((guardian) => !findIn(initial, guardian) && !findIn(current, guardian)),
+  ];
+}
+
+/** Returns only what the user changed, so that the edit keeps what another device has changed since `initialValues`. */
+export function toStudentUpdate(
+  initialValues: StudentFormValues,
+  values: StudentFormValues,
+  currentValues: StudentFormValues,
+): StudentUpdate {
+  const update = pickChangedFields(toStudentFields(initialValues), toStudentFields(values));
+  if (!update.guardians) return update;
+  // The API replaces the whole list.
+  const guardians = mergeGuardians(initialValues.guardians, values.guardians, currentValues.guardians);
+  return { ...update, guardians: toStudentFields({ ...values, guardians }).guardians };
 }

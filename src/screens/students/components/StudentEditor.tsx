@@ -16,6 +16,7 @@ import {
   buildDeleteStudentRequest,
   buildUpdateStudentRequest,
 } from '../../../services/api/students';
+import { findStudent } from '../../../store/rosterStore';
 import {
   createStudentSchema,
   type StudentFormValues,
@@ -48,7 +49,7 @@ export function StudentEditor({ student }: { student: StudentResponse | undefine
   }
 
   async function updateStudent(target: StudentResponse, values: StudentFormValues): Promise<void> {
-    const update = toStudentUpdate(initialValues, values);
+    const update = toStudentUpdate(initialValues, values, toFormValues(findStudent(target.id) ?? target));
     if (Object.keys(update).length > 0) {
       const result = await submit(buildUpdateStudentRequest(target, update));
       if (result.status === 'refused') return setFormError(form, result.error);
