@@ -7,7 +7,7 @@ import { createMemoryAdapters } from '../dev/testing/memoryAdapters';
 import { testConfig } from '../dev/testing/render';
 import { stubApi } from '../dev/testing/session';
 import { App } from './App';
-import { showToast } from './components/ui';
+import { askConfirmation, showToast } from './components/ui';
 import { queryClient } from './services/api/queryClient';
 import { unlock } from './store/lockStore';
 
@@ -54,6 +54,19 @@ test('the Kiosk tab unmounts the staff screens and their toast', async () => {
   expect(await findButton('Exit kiosk')).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: 'More', includeHiddenElements: true })).toBeNull();
   expect(screen.queryByText('Staff message')).toBeNull();
+});
+
+test('a staff toast that arrives after the lock is not shown', async () => {
+  await launchApp();
+  await signIn();
+  await act(async () => showToast({ message: 'Aoki was added' }));
+  expect(screen.queryByText('Aoki was added')).toBeNull();
+});
+
+test('a staff question that arrives after the lock is declined', async () => {
+  await launchApp();
+  await signIn();
+  expect(await askConfirmation({ title: 'Mail the guardians?', confirmLabel: 'Send' })).toBe(false);
 });
 
 test('an unlocked app restarts on the locked kiosk, also offline', async () => {

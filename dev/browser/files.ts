@@ -10,8 +10,8 @@ function saveBlob(fileName: string, blob: Blob): void {
   URL.revokeObjectURL(link.href);
 }
 
-async function saveUrl(fileName: string, url: string, headers?: Record<string, string>): Promise<void> {
-  const response = await fetch(url, { headers });
+async function saveUrl(fileName: string, url: string, options?: RequestInit): Promise<void> {
+  const response = await fetch(url, options);
   if (!response.ok) throw new Error(`Download of ${url} failed with status ${response.status}.`);
   saveBlob(fileName, await response.blob());
 }
@@ -41,6 +41,6 @@ export const browserFiles: FileAdapter = {
       input.click();
     }),
   shareCsvText: async ({ fileName, text }) => saveBlob(fileName, new Blob([text], { type: 'text/csv' })),
-  shareCsvDownload: ({ fileName, url, headers }) => saveUrl(fileName, url, headers),
+  shareCsvDownload: ({ fileName, url, ...options }) => saveUrl(fileName, url, options),
   openBundledPdf: ({ fileName, assetModule }) => saveUrl(fileName, Asset.fromModule(assetModule).uri),
 };

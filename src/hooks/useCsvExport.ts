@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../components/ui';
@@ -18,11 +18,19 @@ export function useCsvDownload(): CsvDownload {
   const { files } = useDevice();
   const [isDownloading, setIsDownloading] = useState(false);
 
+  const download = useRef<AbortController>(null);
+  // The share sheet gives access to the file, so it must not open after the app was locked.
+  useEffect(() => () => download.current?.abort(), []);
+
   function shareDownload(path: string, fileName: string): void {
+    download.current = new AbortController();
+    const { signal } = download.current;
     setIsDownloading(true);
     files
-      .shareCsvDownload({ fileName, ...buildDownloadRequest(path) })
-      .catch(() => showToast({ message: t('downloadFailed'), tone: 'danger' }))
+      .shareCsvDownload({ fileName, signal, ...buildDownloadRequest(path) })
+      .catch(() => {
+        if (!signal.aborted) showToast({ message: t('downloadFailed'), tone: 'danger' });
+      })
       .finally(() => setIsDownloading(false));
   }
 

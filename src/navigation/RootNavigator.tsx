@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { dismissOverlays } from '../components/ui';
+import { dismissOverlays, suspendOverlays } from '../components/ui';
 import { useTemplates } from '../hooks/useTemplates';
 import { SchoolLoadingScreen } from '../screens/auth/SchoolLoadingScreen';
 import { SchoolSetupScreen } from '../screens/auth/SchoolSetupScreen';
@@ -20,9 +20,10 @@ export function RootNavigator(): ReactElement {
   // Stores the built-in templates as soon as the school exists, before the first check-in mail needs them.
   useTemplates();
 
-  // A staff toast or dialog must not stay visible over the kiosk or the sign-in screen.
-  const isStaffVisible = isSignedIn && lockMode === 'unlocked';
-  useEffect(() => (isStaffVisible ? dismissOverlays : undefined), [isStaffVisible]);
+  // A staff toast or dialog can name a student, and a slow request can open one after its screen has closed.
+  const isLocked = isSignedIn && schoolStatus === 'ready' && lockMode !== 'unlocked';
+  useEffect(() => (isLocked ? suspendOverlays() : undefined), [isLocked]);
+  useEffect(() => (isSignedIn ? dismissOverlays : undefined), [isSignedIn]);
 
   if (!isSignedIn) return <AuthNavigator />;
   if (schoolStatus === 'missing') return <SchoolSetupScreen />;

@@ -15,7 +15,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { OverlayHost } from './OverlayHost';
-export { askConfirmation, dismissOverlays, showToast } from './overlayStore';
+export { askConfirmation, dismissOverlays, showToast, suspendOverlays } from './overlayStore';
 export { ProgressBar } from './ProgressBar';
 export { Footer, FormScreen, Screen, ScreenBannerContext, ScrollContent } from './Screen';
 export { SearchField } from './SearchField';

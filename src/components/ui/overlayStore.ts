@@ -28,8 +28,10 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({ hostIds: [], toast: null, confirmation: null }));
 
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
+let isSuspended = false;
 
 export function showToast(toast: ToastOptions): void {
+  if (isSuspended) return;
   clearTimeout(toastTimer);
   useOverlayStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
@@ -38,6 +40,7 @@ export function showToast(toast: ToastOptions): void {
 
 /** Opens a dialog and resolves to the user's answer. A dialog that is already open resolves to false. */
 export function askConfirmation(options: ConfirmOptions): Promise<boolean> {
+  if (isSuspended) return Promise.resolve(false);
   resolveConfirmation(false);
   return new Promise((resolve) => useOverlayStore.setState({ confirmation: { ...options, resolve } }));
 }
@@ -52,4 +55,13 @@ export function dismissOverlays(): void {
   clearTimeout(toastTimer);
   useOverlayStore.setState({ toast: null });
   resolveConfirmation(false);
+}
+
+/** Dismisses the overlays, and drops toasts and declines confirmations until the returned function is called. */
+export function suspendOverlays(): () => void {
+  dismissOverlays();
+  isSuspended = true;
+  return () => {
+    isSuspended = false;
+  };
 }

@@ -45,6 +45,7 @@ const download = {
   fileName: 'points.csv',
   url: 'https://api.test/export/points',
   headers: { Authorization: 'Bearer t' },
+  signal: new AbortController().signal,
 };
 
 test('a download sends the headers and shares the saved file', async () => {
@@ -52,7 +53,10 @@ test('a download sends the headers and shares the saved file', async () => {
     .spyOn(File, 'downloadFileAsync')
     .mockImplementation(async (_url, file) => file as File);
   await files.shareCsvDownload(download);
-  expect(downloadFile).toHaveBeenCalledWith(download.url, expect.any(File), { headers: download.headers });
+  expect(downloadFile).toHaveBeenCalledWith(download.url, expect.any(File), {
+    headers: download.headers,
+    signal: download.signal,
+  });
   expect(getSharedFile(0).name).toBe('points.csv');
 });
 

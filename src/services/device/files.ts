@@ -49,8 +49,8 @@ export const files: FileAdapter = {
     await shareCsvFile(file);
   },
 
-  async shareCsvDownload({ fileName, url, headers }) {
-    await shareCsvFile(await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers }));
+  async shareCsvDownload({ fileName, url, headers, signal }) {
+    await shareCsvFile(await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers, signal }));
   },
 
   async openBundledPdf({ fileName, assetModule }) {

@@ -18,11 +18,12 @@ export interface FileAdapter {
   /** Resolves to null when the user cancels. */
   pickCsvFile(): Promise<PickedFile | null>;
   shareCsvText(file: { fileName: string; text: string }): Promise<void>;
-  /** Streams `url` to a file and shares it. Rejects on a network error or a non-2xx status. */
+  /** Streams `url` to a file and shares it. Rejects on a network error, a non-2xx status or an abort. */
   shareCsvDownload(download: {
     fileName: string;
     url: string;
     headers: Record<string, string>;
+    signal: AbortSignal;
   }): Promise<void>;
   /** `assetModule` is the value of an imported `.pdf` file. */
   openBundledPdf(document: { fileName: string; assetModule: number }): Promise<void>;
