@@ -3,10 +3,11 @@ import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMailBadgeCount } from '../../hooks/useMailStatus';
-import { dismissAlert, useAlertStore } from '../../store/alertStore';
+import { useAlertStore } from '../../store/alertStore';
 import { useConnectionStore } from '../../store/connectionStore';
 import { selectFailedCount, selectWaitingCount, useQueueStore } from '../../store/queueStore';
 import { Banner } from '../ui';
+import { AlertBanner } from './AlertBanner';
 
 interface SyncBannerProps {
   /** For screens that students and visitors see: counts only, with no names and no links. */
@@ -55,7 +56,7 @@ function StaffBanners({
 }): ReactElement {
   const { t } = useTranslation('sync');
   const failedCount = useQueueStore(selectFailedCount);
-  const alertText = useAlertStore((state) => state.texts.at(-1));
+  const alert = useAlertStore((state) => state.alerts.at(-1));
   return (
     <>
       {failedCount > 0 && reviewAction && (
@@ -66,14 +67,7 @@ function StaffBanners({
           action={reviewAction}
         />
       )}
-      {alertText !== undefined && (
-        <Banner
-          fullWidth
-          icon="bell"
-          message={alertText}
-          action={{ label: t('dismiss'), onPress: () => dismissAlert(alertText) }}
-        />
-      )}
+      {alert && <AlertBanner alert={alert} />}
     </>
   );
 }

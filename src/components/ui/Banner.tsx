@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { radius, sizes, spacing, tones, type Tone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +22,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
   /** A bold edge-to-edge strip under a header. The default is a rounded notice inside the content. */
   fullWidth?: boolean;
   style?: ViewProps['style'];
@@ -30,9 +34,11 @@ export function Banner({
   tone = 'warning',
   icon,
   action,
+  onDismiss,
   fullWidth,
   style,
 }: BannerProps): ReactElement {
+  const { t } = useTranslation();
   const { gutter } = useLayout();
   const { text: color, tint } = tones[tone];
   return (
@@ -56,6 +62,9 @@ export function Banner({
             {action.label}
           </Text>
         </Touchable>
+      )}
+      {onDismiss && (
+        <IconButton icon="times" label={t('dismiss')} variant="plain" color={color} onPress={onDismiss} />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ export const sync = defineLocale({
     needsStaff: '送信できなかった記録が{{count}}件あります',
     askStaff: '先生へ：確認が必要な送信が{{count}}件あります',
     review: '確認する',
-    dismiss: '閉じる',
+    openAlert: '見る',
     alerts: {
       mail_failed: 'メール{{count}}件を送信できませんでした',
       mail_bounced: 'メール{{count}}件が宛先に届きませんでした',
@@ -55,7 +55,7 @@ export const sync = defineLocale({
     askStaff: 'For staff: {{count}} messages need attention',
     askStaff_one: 'For staff: 1 message needs attention',
     review: 'Review',
-    dismiss: 'Dismiss',
+    openAlert: 'View',
     alerts: {
       mail_failed: '{{count}} mails could not be sent',
       mail_failed_one: '1 mail could not be sent',

@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import type { AlertDestination } from '../../store/alertStore';
 import { decodeAccount } from '../../store/authStore';
 import { useLockStore } from '../../store/lockStore';
 import { refreshSchool } from '../../store/schoolStore';
@@ -9,6 +10,12 @@ import { refreshAllTopics, refreshTopic } from './topics';
 
 type AlertFrame = Extract<ServerFrame, { type: 'alert' }>;
 
+const DESTINATIONS: Record<AlertFrame['code'], AlertDestination> = {
+  mail_failed: 'outbox',
+  mail_bounced: 'outbox',
+  student_late: 'today',
+};
+
 function formatAlert({ code, count, studentNames }: AlertFrame): string {
   const text = i18n.t(`alerts.${code}`, { ns: 'sync', count });
   return studentNames.length > 0 ? `${text} (${studentNames.join(', ')})` : text;
@@ -18,7 +25,10 @@ function formatAlert({ code, count, studentNames }: AlertFrame): string {
  * Applies the server's change notifications and passes its alerts to `notify`. Alerts name students, so they
  * are held, unacknowledged, while the kiosk is locked. Returns the function that unsubscribes.
  */
-export function subscribeToServer(token: string, notify: (userId: string, text: string) => void): () => void {
+export function subscribeToServer(
+  token: string,
+  notify: (userId: string, text: string, destination: AlertDestination) => void,
+): () => void {
   const heldAlerts = new Map<string, AlertFrame>();
 
   const socket = openRealtimeSocket({
@@ -46,7 +56,7 @@ export function subscribeToServer(token: string, notify: (userId: string, text: 
   function deliverAlerts(): void {
     if (useLockStore.getState().mode !== 'unlocked') return;
     for (const alert of heldAlerts.values()) {
-      notify(decodeAccount(token).id, formatAlert(alert));
+      notify(decodeAccount(token).id, formatAlert(alert), DESTINATIONS[alert.code]);
       socket.send({ type: 'acknowledge', id: alert.id, count: alert.count });
     }
     heldAlerts.clear();
