@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -8,16 +9,18 @@ interface QueueState {
   accountId: string | null;
   /** The account's waiting and failed entries, oldest first. */
   entries: QueueEntry[];
+  /** The storage keys of the account's rows that are corrupt or in an unknown format. */
+  unreadableKeys: string[];
 }
 
-export const useQueueStore = create<QueueState>(() => ({ accountId: null, entries: [] }));
+export const useQueueStore = create<QueueState>(() => ({ accountId: null, entries: [], unreadableKeys: [] }));
 
 export function selectWaitingCount(state: QueueState): number {
   return state.entries.filter(isWaiting).length;
 }
 
 export function selectFailedCount(state: QueueState): number {
-  return state.entries.length - selectWaitingCount(state);
+  return state.entries.length - selectWaitingCount(state) + state.unreadableKeys.length;
 }
 
 function getKeyPrefix(accountId: string): string {
@@ -47,8 +50,11 @@ function updateEntries(accountId: string, update: (entries: QueueEntry[]) => Que
 /** Replaces the queue in memory with the stored entries of `accountId`. Other accounts' entries stay stored. */
 export function loadQueue(accountId: string | null): Promise<void> {
   return runSerially(async () => {
-    const entries = accountId ? await loadValuesByPrefix(getKeyPrefix(accountId), queueEntrySchema) : [];
-    useQueueStore.setState({ accountId, entries: entries.sort((a, b) => a.sequence - b.sequence) });
+    const { values, invalidKeys } = accountId
+      ? await loadValuesByPrefix(getKeyPrefix(accountId), queueEntrySchema)
+      : { values: [], invalidKeys: [] };
+    const entries = values.sort((first, second) => first.sequence - second.sequence);
+    useQueueStore.setState({ accountId, entries, unreadableKeys: invalidKeys });
   });
 }
 
@@ -91,4 +97,9 @@ export function replaceEntry(entry: QueueEntry): Promise<void> {
 export function deleteEntry(entry: QueueEntry): Promise<void> {
   updateEntries(entry.accountId, (entries) => entries.filter(({ id }) => id !== entry.id));
   return runSerially(() => getStoredEntry(entry).clear());
+}
+
+export async function deleteUnreadableRows(): Promise<void> {
+  await AsyncStorage.multiRemove(useQueueStore.getState().unreadableKeys);
+  useQueueStore.setState({ unreadableKeys: [] });
 }

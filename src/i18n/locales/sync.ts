@@ -20,6 +20,9 @@ export const sync = defineLocale({
       emptyMessage: 'オフライン中の入退室や変更は、送信されるまでここに表示されます。',
       failedSection: '確認が必要',
       waitingSection: '送信待ち',
+      unreadable:
+        'この端末に保存された記録{{count}}件を読み取れないため、送信できません。最近の入退室や変更に抜けがないか確認してください。',
+      discardUnreadableMessage: '読み取れない記録をこの端末から削除します。元には戻せません。',
       waitingHint: 'つながり次第、上から順に送信します。',
       resend: '再送する',
       reassign: '別の生徒にする',
@@ -70,6 +73,11 @@ export const sync = defineLocale({
       emptyMessage: 'Check-ins and edits made offline are listed here until they are sent.',
       failedSection: 'Needs attention',
       waitingSection: 'Waiting',
+      unreadable:
+        '{{count}} entries on this device are unreadable and cannot be sent. Check that no recent check-in or edit is missing.',
+      unreadable_one:
+        '1 entry on this device is unreadable and cannot be sent. Check that no recent check-in or edit is missing.',
+      discardUnreadableMessage: 'Whatever is unreadable is deleted from this device. This cannot be undone.',
       waitingHint: 'These are sent in order once you are back online.',
       resend: 'Resend',
       reassign: 'Reassign',

@@ -1,11 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createStudent } from '../../../dev/testing/apiRecords';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { createErrorResponse, startTestSession, stubApi } from '../../../dev/testing/session';
 import { buildCheckInRequest } from '../../services/api/events';
+import { buildSendMessageRequest } from '../../services/api/messages';
 import { flushQueue } from '../../services/sync/queueSender';
-import { addEntry } from '../../store/queueStore';
+import { addEntry, loadQueue, selectFailedCount, useQueueStore } from '../../store/queueStore';
 import { UnsentEntriesScreen } from './UnsentEntriesScreen';
 
 const student = createStudent({ name: 'Aoki' });
@@ -45,4 +47,31 @@ test('an entry is discarded only after a confirmation', async () => {
   await press('Discard');
   await press('Discard');
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test("a refused broadcast's text can be read and copied", async () => {
+  const message = { id: 'a', kind: 'broadcast', subject: 'Closed', body: 'Closed for snow' } as const;
+  await act(() => addEntry(buildSendMessageRequest({ ...message, audience: { type: 'all' } })));
+  await act(flushQueue);
+  expect(screen.getByText('Closed for snow')).toHaveProp('selectable', true);
+});
+
+describe('an unreadable row', () => {
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    await AsyncStorage.setItem('queue/operator/corrupt', '{"version":1,"da');
+    await act(() => loadQueue('operator'));
+  });
+
+  test('counts as an entry that needs staff', () => {
+    expect(selectFailedCount(useQueueStore.getState())).toBe(1);
+    expect(screen.getByText(/^1 entry on this device is unreadable/)).toBeOnTheScreen();
+  });
+
+  test('is deleted when staff discard it', async () => {
+    await press('Discard');
+    await press('Discard');
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  });
 });

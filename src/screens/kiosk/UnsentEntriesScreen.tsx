@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   askConfirmation,
+  Banner,
   EmptyState,
   OptionSheet,
   Screen,
@@ -12,12 +13,13 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
+import { useActiveStudents } from '../../hooks/useActiveStudents';
 import { useLayout } from '../../hooks/useLayout';
 import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import { discardEntry, reassignEntry, resendEntry } from '../../services/sync/queue';
 import { isWaiting, type QueueEntry } from '../../services/sync/queueEntry';
-import { useQueueStore } from '../../store/queueStore';
-import { findStudent, useRosterStore } from '../../store/rosterStore';
+import { deleteUnreadableRows, useQueueStore } from '../../store/queueStore';
+import { findStudent } from '../../store/rosterStore';
 import { sizes, spacing } from '../../styles/theme';
 import { getEntryKind, UnsentEntryCard } from './components/UnsentEntryCard';
 
@@ -42,7 +44,8 @@ export function UnsentEntriesScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { gutter } = useLayout();
   const entries = useQueueStore((state) => state.entries);
-  const students = useRosterStore((state) => state.students);
+  const unreadableCount = useQueueStore((state) => state.unreadableKeys.length);
+  const students = useActiveStudents();
   const [entryToReassign, setEntryToReassign] = useState<QueueEntry | null>(null);
 
   async function discard(entry: QueueEntry): Promise<void> {
@@ -57,6 +60,16 @@ export function UnsentEntriesScreen(): ReactElement {
     });
     if (isConfirmed && !(await discardEntry(entry)))
       showToast({ message: t('unsent.alreadySending'), tone: 'warning' });
+  }
+
+  async function discardUnreadableRows(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('unsent.discardTitle'),
+      message: t('unsent.discardUnreadableMessage'),
+      confirmLabel: t('unsent.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) await deleteUnreadableRows();
   }
 
   async function reassign(entry: QueueEntry, studentId: string): Promise<void> {
@@ -91,7 +104,18 @@ export function UnsentEntriesScreen(): ReactElement {
 
   return (
     <Screen title={t('unsent.title')}>
-      {entries.length === 0 ? (
+      {unreadableCount > 0 && (
+        <Banner
+          fullWidth
+          tone="danger"
+          message={t('unsent.unreadable', { count: unreadableCount })}
+          action={{
+            label: t('unsent.discard'),
+            onPress: () => void discardUnreadableRows().catch(showStorageError),
+          }}
+        />
+      )}
+      {entries.length + unreadableCount === 0 ? (
         <EmptyState
           icon="check"
           tone="success"
@@ -111,13 +135,11 @@ export function UnsentEntriesScreen(): ReactElement {
       {entryToReassign && (
         <OptionSheet
           title={t('unsent.reassignTitle')}
-          options={students
-            .filter(({ active }) => active)
-            .map(({ id, name, reading, grade, studentNo }) => ({
-              value: id,
-              label: name,
-              description: [reading, grade, studentNo].filter(Boolean).join(' ・ '),
-            }))}
+          options={students.map(({ id, name, reading, grade, studentNo }) => ({
+            value: id,
+            label: name,
+            description: [reading, grade, studentNo].filter(Boolean).join(' ・ '),
+          }))}
           onChange={(studentId) => reassign(entryToReassign, studentId).catch(showStorageError)}
           onClose={() => setEntryToReassign(null)}
         />

@@ -31,7 +31,7 @@ function getShardIndex(studentId: string): number {
 
 /** Resolves to null if no roster is cached. */
 export async function loadCachedRoster(): Promise<StudentResponse[] | null> {
-  const shards = await loadValuesByPrefix(KEY_PREFIX, shardSchema);
+  const { values: shards } = await loadValuesByPrefix(KEY_PREFIX, shardSchema);
   return shards.length > 0 ? shards.flat() : null;
 }
 

@@ -35,11 +35,21 @@ export function createStoredValue<T>(key: string, schema: z.ZodType<T>): StoredV
   };
 }
 
-/** Returns every valid value whose key starts with `keyPrefix`. Invalid values stay in storage. */
-export async function loadValuesByPrefix<T>(keyPrefix: string, schema: z.ZodType<T>): Promise<T[]> {
+/** Loads the rows whose key starts with `keyPrefix`. Invalid rows stay in storage. */
+export async function loadValuesByPrefix<T>(
+  keyPrefix: string,
+  schema: z.ZodType<T>,
+): Promise<{ values: T[]; invalidKeys: string[] }> {
   const keys = await getKeysByPrefix(keyPrefix);
   const rows = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  return rows.map(([, text]) => parseValue(text, schema)).filter((value) => value !== null);
+  const values: T[] = [];
+  const invalidKeys: string[] = [];
+  for (const [key, text] of rows) {
+    const value = parseValue(text, schema);
+    if (value === null) invalidKeys.push(key);
+    else values.push(value);
+  }
+  return { values, invalidKeys };
 }
 
 export async function clearValuesByPrefix(keyPrefix: string): Promise<void> {

@@ -6,7 +6,7 @@ import { EVENT_APPEARANCE } from '../../../components/common/eventAppearance';
 import { Avatar, Button, Card, type IconName, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { getErrorCodeMessage } from '../../../services/api/errorMessages';
-import type { EventCreate, EventType } from '../../../services/api/schema';
+import type { EventCreate, EventType, MessageCreate } from '../../../services/api/schema';
 import { canReassign } from '../../../services/sync/queue';
 import type { QueueEntry, QueueRequest } from '../../../services/sync/queueEntry';
 import { colors, spacing } from '../../../styles/theme';
@@ -47,6 +47,8 @@ export function UnsentEntryCard({
   const { request, failureCode, createdAt } = entry;
   const kind = getEntryKind(entry);
   const time = request.kind === 'event' ? (request.body as EventCreate).at : createdAt;
+  // The draft was cleared when the mail was queued, so this is the only copy of its text.
+  const mailBody = request.kind === 'message' && (request.body as Partial<MessageCreate>).body;
 
   return (
     <Card accentColor={failureCode ? colors.danger : colors.warning} style={styles.card}>
@@ -60,6 +62,7 @@ export function UnsentEntryCard({
         </View>
         {!failureCode && <Button variant="dangerLink" label={t('unsent.cancel')} onPress={onDiscard} />}
       </View>
+      {mailBody && <Text selectable>{mailBody}</Text>}
       {failureCode && (
         <>
           <Text color={colors.dangerText}>{getErrorCodeMessage(failureCode)}</Text>
