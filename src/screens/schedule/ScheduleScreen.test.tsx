@@ -63,6 +63,18 @@ test('a failed load is not shown as an empty day, and can be retried', async () 
   expect(await screen.findByRole('button', { name: /^Maths/ })).toBeOnTheScreen();
 });
 
+test('the schedule is shown after a restart while offline', async () => {
+  stubSchedule();
+  await renderWithProviders(<ScheduleScreen />);
+  await screen.findByRole('button', { name: /^Maths/ });
+  await screen.unmount();
+  stubApi(() => 'offline');
+
+  await renderWithProviders(<ScheduleScreen />);
+
+  expect(await screen.findByRole('button', { name: /^Maths/ })).toBeOnTheScreen();
+});
+
 test('an item in the queue is shown as waiting while the schedule cannot be loaded', async () => {
   await addEntry(
     buildCreateItemRequest({ title: 'Mock exam', start: '2027-01-12T13:00', end: '2027-01-12T15:00' }),

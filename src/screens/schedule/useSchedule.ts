@@ -1,4 +1,4 @@
-import { type QueryClient, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import {
 } from '../../utils/calendarDates';
 import { DAY_MS } from '../../utils/dates';
 import { intersectsRange } from '../../utils/scheduleItems';
+import { useStoredSchedule } from './useStoredSchedule';
 
 export interface Schedule {
   /** The server's items with the waiting edits applied. */
@@ -26,13 +27,9 @@ export interface Schedule {
   refetch: () => Promise<unknown>;
 }
 
-function getRangeQuery(range: DateRange) {
+function getRangeQuery(range: DateRange): UseQueryOptions<ScheduleResponse> {
   // The long retention keeps visited months available while the device is offline.
-  return queryOptions({
-    queryKey: [...RANGE_QUERY_KEY, range],
-    queryFn: () => fetchSchedule(range),
-    gcTime: DAY_MS,
-  });
+  return { queryKey: [...RANGE_QUERY_KEY, range], queryFn: () => fetchSchedule(range), gcTime: DAY_MS };
 }
 
 /** A waiting edit can move an item into `range`, or start at an occurrence outside it. */
@@ -47,7 +44,9 @@ export function useSchedule({ from, to }: DateRange): Schedule {
   const { language } = useTranslation().i18n;
   const queryClient = useQueryClient();
   const entries = useQueueStore((state) => state.entries);
-  const { data, error, refetch } = useQuery(getRangeQuery({ from, to }));
+  const { data: fetchedData, error, refetch } = useQuery(getRangeQuery({ from, to }));
+  const storedData = useStoredSchedule({ from, to });
+  const data = fetchedData ?? (error ? storedData : undefined);
 
   const items = useMemo(() => {
     const savedItems: ScheduleItem[] = data?.items ?? [];
