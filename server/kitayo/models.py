@@ -5,8 +5,8 @@ import kitayo.attendance.models
 import kitayo.auth.models
 import kitayo.core.idempotency
 import kitayo.core.rate_limit
-import kitayo.news.models
 import kitayo.mail.models
+import kitayo.news.models
 import kitayo.points.models
 import kitayo.schedule.models
 import kitayo.schools.models

@@ -56,4 +56,6 @@ def generate_report_rows(
 
 def _format_visit(visit: Visit, zone: ZoneInfo, separator: str) -> str:
     events = (visit.arrival, visit.departure)
-    return separator.join(f"{event.at.astimezone(zone):%H:%M}" if event else "" for event in events)
+    return separator.join(
+        event.at.astimezone(zone).time().isoformat("minutes") if event else "" for event in events
+    )

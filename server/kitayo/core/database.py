@@ -1,10 +1,13 @@
 """The declarative base, the engine and the session factory."""
 
 import enum
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
+from typing import Any, cast
 from uuid import UUID
 
+import psycopg
+from psycopg import sql
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -20,6 +23,7 @@ from sqlalchemy import (
     literal,
     make_url,
 )
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -74,3 +78,20 @@ def create_session_factory(engine: Engine) -> SessionFactory:
 def is_any_of(column: SQLColumnExpression[UUID | None], ids: Collection[UUID]) -> ColumnElement[bool]:
     """Like column.in_(ids), but with one array parameter, since a statement allows only 65,535."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def copy_rows(
+    session: Session, table_name: str, column_names: Iterable[str], rows: Iterable[Sequence[object]]
+) -> None:
+    """Insert `rows` with COPY. The iteration of `rows` must not use the session."""
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_names))
+    )
+    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
+    try:
+        with connection.cursor() as cursor, cursor.copy(statement) as copy:
+            for row in rows:
+                copy.write_row(row)
+    except psycopg.Error as error:
+        # The error handlers expect SQLAlchemy's exception classes.
+        raise DBAPIError.instance(None, None, error, psycopg.Error) from error

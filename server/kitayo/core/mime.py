@@ -7,6 +7,7 @@ from email.charset import Charset
 from email.header import Header
 from email.headerregistry import Address
 from email.utils import format_datetime, quote
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from kitayo.core.addresses import DOT_ATOM_PATTERN
@@ -70,6 +71,7 @@ def _format_subject(subject: str) -> str:
     return Header(subject, UTF8, header_name="Subject").encode() if _needs_encoding(subject) else subject
 
 
+@lru_cache(maxsize=1024)
 def _format_sender(name: str, address: str) -> str:
     if _needs_encoding(name):
         # One encoded word: some readers, Python's included, put a space between two in a display name.

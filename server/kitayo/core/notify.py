@@ -10,8 +10,8 @@ from uuid import UUID
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, Text, bindparam, event, func, select
+from sqlalchemy.orm import Session, SessionTransaction
 
 from kitayo.core.database import CONNECT_TIMEOUT_SECONDS
 
@@ -24,12 +24,35 @@ CHANGE_CHANNEL = "kitayo_changes"
 MAX_IDS_PER_CHANGE = 100
 POLL_TIMEOUT_SECONDS = 0.25
 RECONNECT_DELAY_SECONDS = 1
-NOTIFY_STATEMENT = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
+PENDING_KEY = "pending_notifications"
+NOTIFY_STATEMENT = select(
+    func.pg_notify(
+        func.unnest(bindparam("channels", type_=ARRAY(Text))),
+        func.unnest(bindparam("payloads", type_=ARRAY(Text))),
+    )
+)
 
 
 def publish_notification(session: Session, channel: str, payload: str = "") -> None:
     """Send `payload` to every process's listener when the session commits."""
-    session.execute(NOTIFY_STATEMENT, {"channel": channel, "payload": payload})
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault(PENDING_KEY, []).append((channel, payload))
+
+
+@event.listens_for(Session, "before_commit")
+def _send_pending_notifications(session: Session) -> None:
+    """One statement sends all of a transaction's notifications, of which a check-in has five."""
+    if notifications := session.info.get(PENDING_KEY):
+        channels, payloads = map(list, zip(*notifications, strict=True))
+        session.connection().execute(NOTIFY_STATEMENT, {"channels": channels, "payloads": payloads})
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_pending_notifications(session: Session, transaction: SessionTransaction) -> None:
+    # Every flush ends a subtransaction, which has a parent.
+    if transaction.parent is None:
+        session.info.pop(PENDING_KEY, None)
 
 
 def publish_change(

@@ -7,8 +7,9 @@ from uuid import UUID
 from sqlalchemy import case, func, insert, literal, select, true
 
 from kitayo.attendance.models import AttendanceEvent
+from kitayo.core.database import copy_rows
 from kitayo.core.device_time import MAX_DEVICE_CLOCK_LEAD
-from kitayo.datasets.bulk import copy_rows, create_staging_table
+from kitayo.datasets.bulk import create_staging_table
 from kitayo.datasets.dates import parse_date
 from kitayo.datasets.fields import CsvField
 from kitayo.datasets.job import ImportJob

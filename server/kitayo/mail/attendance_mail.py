@@ -62,12 +62,12 @@ def get_event_mail_statuses(
 ) -> dict[UUID, DeliveryStatus]:
     """Return the status of the latest mail of each of `event_ids` that has any."""
     rows = session.execute(
-        select(Message.event_id, Message.id)
+        select(Message.event_id, Message.id, Message.recipient_count)
         .where(Message.school_id == school_id, is_any_of(Message.event_id, event_ids), IS_ATTENDANCE_MAIL)
         .order_by(Message.created_at, Message.cancelled_at.nulls_last())
     ).all()
-    summaries = summarize_deliveries(session, [message_id for _, message_id in rows])
-    return {event_id: summaries[message_id].status for event_id, message_id in rows if event_id}
+    summaries = summarize_deliveries(session, school_id, {message_id: count for _, message_id, count in rows})
+    return {event_id: summaries[message_id].status for event_id, message_id, _ in rows if event_id}
 
 
 def get_mailed_guardian_ids(session: Session, school_id: UUID, event_id: UUID) -> set[UUID]:

@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
+from kitayo.core.database import copy_rows
 from kitayo.core.notify import publish_change, publish_notification
 from kitayo.mail.audience import Recipient, collect_students
 from kitayo.mail.models import Delivery, DeliveryStatus, Message, MessageKind, Priority
@@ -79,9 +80,9 @@ def build_message(
 
 
 def enqueue_message(session: Session, rows: MessageRows) -> None:
-    connection = session.connection()
-    connection.execute(insert(Message), rows.message)
-    connection.execute(insert(Delivery), rows.deliveries)
+    session.connection().execute(insert(Message), rows.message)
+    values = (list(delivery.values()) for delivery in rows.deliveries)
+    copy_rows(session, Delivery.__tablename__, rows.deliveries[0].keys(), values)
     publish_queued_mail(session, rows.message["school_id"])
 
 

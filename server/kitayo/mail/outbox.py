@@ -1,7 +1,7 @@
 """Reads the mail history."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Any
@@ -25,6 +25,8 @@ from kitayo.mail.schemas import (
 )
 from kitayo.students.models import Guardian, Student
 
+UNSENT_STATUSES = [status for status in DeliveryStatus if status != DeliveryStatus.SENT]
+
 
 @dataclass
 class DeliverySummary:
@@ -43,16 +45,29 @@ class DeliverySummary:
         return next((counter.most_common(1)[0][0] for counter in causes), None)
 
 
-def summarize_deliveries(session: Session, message_ids: Collection[UUID]) -> dict[UUID, DeliverySummary]:
+def summarize_deliveries(
+    session: Session, school_id: UUID, recipient_counts: Mapping[UUID, int]
+) -> dict[UUID, DeliverySummary]:
+    """Summarize the messages whose ids are the keys of `recipient_counts`.
+
+    Only unsent deliveries are read and the rest count as sent, so a finished broadcast costs nothing.
+    """
+    summaries = {
+        message_id: DeliverySummary(Counter({DeliveryStatus.SENT: recipient_count}))
+        for message_id, recipient_count in recipient_counts.items()
+    }
     group = (Delivery.message_id, Delivery.status, Delivery.cause)
-    statement = (
-        select(*group, func.count()).where(is_any_of(Delivery.message_id, message_ids)).group_by(*group)
+    statement = select(*group, func.count()).where(
+        Delivery.school_id == school_id,
+        _is_one_of(Delivery.status, UNSENT_STATUSES),
+        is_any_of(Delivery.message_id, recipient_counts.keys()),
     )
-    summaries: dict[UUID, DeliverySummary] = defaultdict(DeliverySummary)
-    for message_id, status, cause, delivery_count in session.execute(statement):
-        summaries[message_id].counts[status] += delivery_count
+    for message_id, status, cause, delivery_count in session.execute(statement.group_by(*group)):
+        summary = summaries[message_id]
+        summary.counts[DeliveryStatus.SENT] -= delivery_count
+        summary.counts[status] += delivery_count
         if cause is not None:
-            summaries[message_id].causes[status][cause] = delivery_count
+            summary.causes[status][cause] = delivery_count
     return summaries
 
 
@@ -64,7 +79,7 @@ def get_message(session: Session, school_id: UUID, message_id: UUID) -> Message:
 
 
 def read_message(session: Session, school_id: UUID, message_id: UUID) -> MessageResponse:
-    return _build_responses(session, [get_message(session, school_id, message_id)])[0]
+    return _build_responses(session, school_id, [get_message(session, school_id, message_id)])[0]
 
 
 def list_messages(
@@ -85,7 +100,7 @@ def list_messages(
         )
         statement = statement.where(Message.id.in_(matching_ids))
     messages, next_cursor = fetch_page(session, statement, Message.created_at, Message.id, cursor, limit)
-    return MessagePage(items=_build_responses(session, messages), next_cursor=next_cursor)
+    return MessagePage(items=_build_responses(session, school_id, messages), next_cursor=next_cursor)
 
 
 def list_deliveries(
@@ -131,8 +146,9 @@ def _is_one_of(column: InstrumentedAttribute[Any], values: Sequence[StrEnum]) ->
     return column.in_(bindparam(None, values, expanding=True, literal_execute=True))
 
 
-def _build_responses(session: Session, messages: Sequence[Message]) -> list[MessageResponse]:
-    summaries = summarize_deliveries(session, [message.id for message in messages])
+def _build_responses(session: Session, school_id: UUID, messages: Sequence[Message]) -> list[MessageResponse]:
+    recipient_counts = {message.id: message.recipient_count for message in messages}
+    summaries = summarize_deliveries(session, school_id, recipient_counts)
     return [_build_response(message, summaries[message.id]) for message in messages]
 
 

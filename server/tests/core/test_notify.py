@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import text
 
 from kitayo.core.notify import CHANGE_CHANNEL, NotificationListener, publish_change
+from kitayo.mail.models import BounceCursor
 from tests.support import wait_until
 
 
@@ -32,6 +33,17 @@ def test_only_committed_change_is_delivered(session, changes):
     session.commit()
 
     assert wait_until(lambda: changes)[0]["topic"] == "schedule"
+
+
+def test_all_changes_of_transaction_are_delivered_in_order_across_flush(session, changes):
+    publish_change(session, uuid4(), "points")
+    session.add(BounceCursor(mailbox="INBOX"))
+    session.flush()
+    publish_change(session, uuid4(), "schedule")
+    session.commit()
+
+    wait_until(lambda: len(changes) == 2)
+    assert [change["topic"] for change in changes] == ["points", "schedule"]
 
 
 def test_change_with_many_ids_is_sent_without_ids(session, changes):

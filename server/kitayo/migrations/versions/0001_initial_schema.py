@@ -428,7 +428,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_deliveries_unsent",
         "deliveries",
-        ["school_id", "status"],
+        ["school_id", "status", "message_id"],
         unique=False,
         postgresql_where=sa.text("status <> 'sent'"),
     )
