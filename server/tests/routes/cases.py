@@ -89,7 +89,14 @@ def get_bodies(ids):
     ]
     template = {"category": "praise", "title": "Title", "body": "Body"}
     grade_change = {"studentIds": [ids.late_student_id], "fromGrade": "小5", "toGrade": "小6"}
+    account = {"email": f"{MARKER}@example.org"}
+    code_confirmation = {**account, "code": "000000", "password": PASSWORD}
     return {
+        "sign_in": [{**account, "password": PASSWORD}],
+        "request_password_reset_code": [account],
+        "reset_password": [code_confirmation],
+        "request_signup_code": [account],
+        "sign_up": [code_confirmation],
         "verify_password": [{"password": PASSWORD}],
         "change_password": [{"currentPassword": PASSWORD, "newPassword": "another-password"}],
         "create_school": [{"name": "Name", "kioskPin": PIN}],

@@ -1,4 +1,4 @@
-"""The operations of the OpenAPI document that need a token, and the requests that exercise each."""
+"""The operations of the OpenAPI document, and the requests that exercise each."""
 
 import json
 import re
@@ -16,29 +16,24 @@ class Operation(NamedTuple):
     id: str
     method: str
     path: str
-    query_names: list[str]
-    body_names: list[str]
+    parameters: list[dict]
+    body_schema: dict | None
 
 
 def describe_operation(method, path, details):
-    query_names = [
-        parameter["name"] for parameter in details.get("parameters", []) if parameter["in"] == "query"
-    ]
-    body_names = [
-        name
-        for content in details.get("requestBody", {}).get("content", {}).values()
-        for name in DOCUMENT["components"]["schemas"][content["schema"]["$ref"].rpartition("/")[2]][
-            "properties"
-        ]
-    ]
-    return Operation(details["operationId"], method, path, query_names, body_names)
+    content = next(iter(details.get("requestBody", {}).get("content", {}).values()), {})
+    return Operation(
+        details["operationId"], method, path, details.get("parameters", []), content.get("schema")
+    )
 
 
-OPERATIONS = [
+ALL_OPERATIONS = [
     describe_operation(method, path, details)
     for path, methods in DOCUMENT["paths"].items()
     for method, details in methods.items()
-    if details["operationId"] not in cases.PUBLIC_OPERATIONS
+]
+PRIVATE_OPERATIONS = [
+    operation for operation in ALL_OPERATIONS if operation.id not in cases.PUBLIC_OPERATIONS
 ]
 get_operation_id = attrgetter("id")
 
@@ -55,6 +50,6 @@ def build_requests(operation, ids):
         if operation.id == "import_dataset":
             yield request | {"files": {"file": cases.IMPORT_FILES[values[0]].encode()}}
             continue
-        bodies = cases.get_bodies(ids)[operation.id] if operation.body_names else [None]
+        bodies = cases.get_bodies(ids)[operation.id] if operation.body_schema else [None]
         for query, body in product(queries, bodies):
             yield request | {"params": query, "json": body}

@@ -6,7 +6,7 @@ import pytest
 
 from kitayo.models import metadata
 from tests.routes import cases
-from tests.routes.operations import OPERATIONS, build_requests, get_operation_id
+from tests.routes.operations import PRIVATE_OPERATIONS, build_requests, get_operation_id
 from tests.support import create_student, get_error
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
@@ -23,14 +23,14 @@ def dump_rows(engine):
         }
 
 
-@pytest.mark.parametrize("operation", OPERATIONS, ids=get_operation_id)
+@pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=get_operation_id)
 def test_route_requires_token(anonymous_client, operation):
     response = anonymous_client.request(operation.method, re.sub(r"{\w+}", "1", operation.path))
 
     assert get_error(response) == (401, "unauthorized", None)
 
 
-@pytest.mark.parametrize("operation", OPERATIONS, ids=get_operation_id)
+@pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=get_operation_id)
 def test_route_neither_reads_nor_changes_another_school(owner, ids, create_client, engine, operation):
     owner_rows = dump_rows(engine)
     owner_ids = set(UUID_PATTERN.findall(str(owner_rows)))
