@@ -8,14 +8,20 @@ from sqlalchemy.orm import Session
 from kitayo.attendance.models import AttendanceEvent
 from kitayo.attendance.service import apply_event_change, check_staff_time, enqueue_event_mail, find_event
 from kitayo.core.errors import ConflictError, ErrorCode, NotFoundError
-from kitayo.mail.attendance_mail import cancel_event_mail, enqueue_correction_mail, get_event_mail_statuses
+from kitayo.mail.attendance_mail import (
+    cancel_event_mail,
+    enqueue_correction_mail,
+    get_event_mail_statuses,
+    get_notified_guardian_ids,
+)
 from kitayo.mail.models import DeliveryStatus
 from kitayo.points.automatic import move_arrival_points, revoke_arrival_points
 from kitayo.schools.models import School
 from kitayo.students.locks import lock_students
 from kitayo.students.service import get_student
 
-UNSENT_STATUSES = (DeliveryStatus.QUEUED, DeliveryStatus.FAILED)
+# A bounced delivery can be retried by hand.
+UNSENT_STATUSES = (DeliveryStatus.QUEUED, DeliveryStatus.FAILED, DeliveryStatus.BOUNCED)
 
 
 def change_event_time(
@@ -29,9 +35,11 @@ def change_event_time(
     event.at = at
     move_arrival_points(session, school.id, event.id, at)
     if get_event_mail_statuses(session, school.id, [event.id]).get(event.id) in UNSENT_STATUSES:
-        mailed_guardian_ids = cancel_event_mail(session, school.id, event.id, now)
+        cancel_event_mail(session, school.id, event.id, now)
+        # A delivery in flight is replaced too, since it is not retried if it fails.
+        notified_guardian_ids = get_notified_guardian_ids(session, school.id, event.id)
         student = get_student(session, school.id, event.student_id)
-        enqueue_event_mail(session, school, student, event, now, mailed_guardian_ids)
+        enqueue_event_mail(session, school, student, event, now, notified_guardian_ids)
     apply_event_change(session, school.id, event.student_id)
     return event
 
@@ -39,7 +47,7 @@ def change_event_time(
 def delete_event(session: Session, school: School, event_id: UUID, now: datetime) -> tuple[UUID, bool]:
     """Delete the event. Return its student's id, and whether a guardian already has its mail."""
     event = _lock_event(session, school.id, event_id)
-    has_mail_gone = bool(cancel_event_mail(session, school.id, event.id, now))
+    has_mail_gone = cancel_event_mail(session, school.id, event.id, now)
     revoke_arrival_points(session, school.id, event.student_id, event.id)
     session.delete(event)
     apply_event_change(session, school.id, event.student_id)

@@ -46,7 +46,9 @@ class LateNotice(StudentDay, Base):
 
     __tablename__ = "late_notices"
 
+    # Both are set when staff mail the guardians.
     guardians_mailed_at: Mapped[datetime | None]
+    message_id: Mapped[UUID | None]
 
 
 class KioskContact(Base):

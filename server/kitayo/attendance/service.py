@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from kitayo.attendance.late_mail import cancel_late_mail
 from kitayo.attendance.models import AttendanceEvent, EventSource
 from kitayo.attendance.presence import recompute_presence
 from kitayo.attendance.schemas import EventCreate
@@ -67,6 +68,7 @@ def record_event(session: Session, school: School, fields: EventCreate, now: dat
     apply_event_change(session, school.id, student.id)
     if event.type == EventType.ARRIVE:
         award_arrival_points(session, school, student.id, event.id, event.at)
+    cancel_late_mail(session, school, student, event.at, now)
     if fields.send_mail:
         enqueue_event_mail(session, school, student, event, now)
     return True

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from kitayo.attendance import expectations, late_alerts, today
+from kitayo.attendance import expectations, late_mail, today
 from kitayo.attendance.today_schemas import LateMailCreate, Today
 from kitayo.core.dependencies import CurrentTime, DatabaseSession
 from kitayo.core.schemas import CalendarDate
@@ -46,4 +46,4 @@ def send_late_mail(
 
     Errors: student_not_late, no_recipients.
     """
-    late_alerts.mail_guardians(session, school, student_id, body.id, now)
+    late_mail.send_late_mail(session, school, student_id, body.id, now)

@@ -70,23 +70,27 @@ def get_event_mail_statuses(
     return {event_id: summaries[message_id].status for event_id, message_id, _ in rows if event_id}
 
 
-def get_mailed_guardian_ids(session: Session, school_id: UUID, event_id: UUID) -> set[UUID]:
-    """Return the guardians who have received, or are receiving, the event's mail."""
-    deliveries = _list_gone_deliveries(session, school_id, event_id)
-    return {guardian_id for delivery, _ in deliveries for guardian_id in delivery.guardian_ids}
+def get_notified_guardian_ids(session: Session, school_id: UUID, event_id: UUID) -> set[UUID]:
+    """Return the guardians whose mail about the event the relay has accepted."""
+    return {
+        guardian_id
+        for delivery, _ in _list_gone_deliveries(session, school_id, event_id)
+        if delivery.status == DeliveryStatus.SENT
+        for guardian_id in delivery.guardian_ids
+    }
 
 
-def cancel_event_mail(session: Session, school_id: UUID, event_id: UUID, now: datetime) -> set[UUID]:
-    """Cancel the event's unsent mail, and return the guardians whose mail could not be stopped."""
+def cancel_event_mail(session: Session, school_id: UUID, event_id: UUID, now: datetime) -> bool:
+    """Cancel the event's unsent mail, and return whether any delivery could not be stopped."""
     message_ids = session.scalars(
         select(Message.id).where(
             Message.school_id == school_id, Message.event_id == event_id, IS_ATTENDANCE_MAIL
         )
     ).all()
     if not message_ids:
-        return set()
+        return False
     cancel_messages(session, school_id, message_ids, DeliveryCause.EVENT_CORRECTED, now)
-    return get_mailed_guardian_ids(session, school_id, event_id)
+    return bool(_list_gone_deliveries(session, school_id, event_id))
 
 
 def enqueue_correction_mail(session: Session, school: School, event_id: UUID, now: datetime) -> int:
@@ -111,7 +115,7 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
     )
     if session.scalar(select(earlier_correction.exists())):
         return 0
-    guardian_ids = get_mailed_guardian_ids(session, school.id, event_id)
+    guardian_ids = {guardian_id for delivery, _ in gone_deliveries for guardian_id in delivery.guardian_ids}
     recipients = select_recipients(session, school.id, is_any_of(Guardian.id, guardian_ids)).recipients
     if recipients:
         texts = TEXTS[school.language]

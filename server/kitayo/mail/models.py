@@ -60,6 +60,7 @@ class DeliveryCause(StrEnum):
     GUARDIAN_REMOVED = "guardian_removed"
     OPTED_OUT = "opted_out"
     EVENT_CORRECTED = "event_corrected"
+    STUDENT_ARRIVED = "student_arrived"
     CANCELLED_BY_OPERATOR = "cancelled_by_operator"
 
 

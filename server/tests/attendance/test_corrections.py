@@ -2,9 +2,9 @@ from datetime import datetime, timedelta
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from kitayo.mail.models import MessageKind
+from kitayo.mail.models import Delivery, MessageKind
 from kitayo.points.models import PointEntry
 from tests.attendance.support import list_deliveries
 from tests.support import (
@@ -81,6 +81,24 @@ def test_changed_time_replaces_unsent_mail(client, student, session):
     replacement, original = list_deliveries(session)
     assert (replacement.status, original.status) == ("queued", "cancelled")
     assert "15:30" in replacement.body
+
+
+@pytest.mark.parametrize(
+    "state", [{"status": "bounced"}, {"claimed_until": START_TIME}], ids=["bounced", "in flight"]
+)
+def test_changed_time_replaces_mail_that_may_not_have_arrived(client, student, session, state):
+    event = record_event(client, student)
+    session.execute(update(Delivery).values(state))
+    session.commit()
+
+    change_time(client, event, EARLIER_TIME)
+
+    assert read_json(client.post(f"/deliveries/{list_deliveries(session)[-1].id}/retry")) == {
+        "retriedCount": 0
+    }
+    assert [delivery.occurred_at for delivery in list_deliveries(session) if delivery.status == "queued"] == [
+        EARLIER_TIME
+    ]
 
 
 def test_changed_time_does_not_repeat_sent_mail(client, mailed_event, session):

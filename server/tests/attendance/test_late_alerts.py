@@ -123,3 +123,14 @@ def test_late_mail_is_refused_before_start_time(client, student, clock):
     clock.set_time(parse_jst("2027-01-18 16:59"))
 
     assert get_error(post_late_mail(client, student)) == (409, "student_not_late", None)
+
+
+@pytest.mark.parametrize(
+    ("time", "expected"), [("2027-01-18 17:15", "cancelled"), ("2027-01-17 17:15", "queued")]
+)
+def test_arrival_cancels_the_unsent_late_mail_of_its_day(client, student, session, time, expected):
+    post_late_mail(client, student)
+
+    record_event(client, student, at=parse_jst(time))
+
+    assert [delivery.status for delivery in list_deliveries(session, MessageKind.BROADCAST)] == [expected]
