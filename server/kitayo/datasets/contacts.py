@@ -70,7 +70,7 @@ CONTACTS = DatasetDefinition(
         CsvField.NAME,
     ),
     required_fields=(CsvField.NAME, CsvField.GUARDIAN_EMAIL),
-    topics=("students", "attendance", "messages"),
+    topics=("students", "attendance"),
     import_rows=import_contacts,
     export_rows=export_contacts,
     count_records=count_contacts,

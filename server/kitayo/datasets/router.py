@@ -64,5 +64,5 @@ def reset_dataset(
 ) -> DatasetCounts:
     """Delete a dataset, and return what remains. Errors: wrong_pin, rate_limited."""
     verify_pin(session, school, body.pin, now)
-    service.reset_dataset(session, school.id, dataset)
+    service.reset_dataset(session, school.id, dataset, now)
     return service.count_datasets(session, school.id)

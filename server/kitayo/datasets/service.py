@@ -33,6 +33,7 @@ from kitayo.datasets.schemas import (
 from kitayo.datasets.students import STUDENTS
 from kitayo.datasets.table import Table
 from kitayo.datasets.writer import write_csv
+from kitayo.mail.deliveries import cancel_ineligible_deliveries
 from kitayo.schools.models import School
 from kitayo.schools.service import lock_school
 from kitayo.students.locks import lock_students
@@ -77,7 +78,7 @@ def import_dataset(
         prefer_index_scans(session)
         definition.import_rows(job)
     if not is_dry_run and (report.created_count or report.updated_count):
-        _publish_changes(session, school.id, definition)
+        _finish_change(session, school.id, definition, now)
 
     return ImportResult(
         encoding=ENCODING_NAMES[file.encoding],
@@ -128,15 +129,16 @@ def count_datasets(session: Session, school_id: UUID) -> DatasetCounts:
     )
 
 
-def reset_dataset(session: Session, school_id: UUID, dataset: Dataset) -> None:
+def reset_dataset(session: Session, school_id: UUID, dataset: Dataset, now: datetime) -> None:
     lock_school(session, school_id)
     # A correction locks its student before the event or entry, so the opposite order would deadlock.
     lock_students(session, school_id, None)
     prefer_index_scans(session)
     DEFINITIONS[dataset].delete_records(session, school_id)
-    _publish_changes(session, school_id, DEFINITIONS[dataset])
+    _finish_change(session, school_id, DEFINITIONS[dataset], now)
 
 
-def _publish_changes(session: Session, school_id: UUID, definition: DatasetDefinition) -> None:
+def _finish_change(session: Session, school_id: UUID, definition: DatasetDefinition, now: datetime) -> None:
+    cancel_ineligible_deliveries(session, school_id, now)
     for topic in definition.topics:
         publish_change(session, school_id, topic)

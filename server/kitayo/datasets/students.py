@@ -52,7 +52,7 @@ def delete_students(session: Session, school_id: UUID) -> None:
 STUDENTS = DatasetDefinition(
     fields=tuple(EXPORTED_COLUMNS),
     required_fields=(CsvField.NAME,),
-    topics=("students", "attendance", "points", "messages"),
+    topics=("students", "attendance", "points"),
     import_rows=import_students,
     export_rows=export_students,
     count_records=count_students,

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from kitayo.core.dependencies import CurrentTime, DatabaseSession
+from kitayo.mail.deliveries import cancel_ineligible_deliveries
 from kitayo.schools.dependencies import CurrentSchool
 from kitayo.students import roster, service
 from kitayo.students.schemas import (
@@ -69,10 +70,14 @@ def update_student(
 ) -> StudentResponse:
     """Update a student. Errors: student_no_taken, duplicate_name."""
     service.update_student(session, school.id, student_id, body)
+    cancel_ineligible_deliveries(session, school.id, now)
     return roster.get_roster_entry(session, school, student_id, now)
 
 
 @router.delete("/{student_id}", status_code=204)
-def delete_student(student_id: UUID, school: CurrentSchool, session: DatabaseSession) -> None:
-    """Delete a student with their guardians, events and points."""
+def delete_student(
+    student_id: UUID, school: CurrentSchool, session: DatabaseSession, now: CurrentTime
+) -> None:
+    """Delete a student with their guardians, events and points, and cancel their unsent mail."""
     service.delete_student(session, school.id, student_id)
+    cancel_ineligible_deliveries(session, school.id, now)

@@ -84,3 +84,16 @@ def test_late_students_are_mailed_to_operator_only(client, session, school, cloc
     assert mail.to == "owner@example.com"
     assert "蒼・蓮" in mail.body
     assert [(alert["code"], alert["count"]) for alert in list_alerts(client)] == [("student_late", 2)]
+
+
+def test_operator_mail_is_sent_after_the_late_student_is_deleted(
+    client, session, school, clock, sink, run_worker
+):
+    student_id = create_student(client)["id"]
+    alert_late_students(session, school, [session.get(Student, UUID(student_id))], clock.now())
+    session.commit()
+
+    client.delete(f"/students/{student_id}")
+    run_worker()
+
+    assert [mail.to for mail in sink.get_mails()] == ["owner@example.com"]

@@ -5,11 +5,27 @@ from datetime import timedelta
 import pytest
 
 from dev.smtp_sink import SinkMode
+from tests.datasets.support import import_lines, reset_dataset
 from tests.mail.support import list_alerts, list_deliveries, send_message, update_guardian
 from tests.support import START_TIME, create_student, get_student, read_json, record_event
 
 MOTHER = "mother@example.jp"
 CORRECTED = "corrected@example.jp"
+# Each entry is a function of the client and the student, and the cause that it gives to unsent mail.
+GUARDIAN_CHANGES = {
+    "opt-out": (lambda client, student: update_guardian(client, student, notify=False), "opted_out"),
+    "imported opt-out": (
+        lambda client, student: import_lines(
+            client, "contacts", "name,guardianEmail,notify", f"{student['name']},{MOTHER},0"
+        ),
+        "opted_out",
+    ),
+    "student deletion": (
+        lambda client, student: client.delete(f"/students/{student['id']}"),
+        "guardian_removed",
+    ),
+    "contacts reset": (lambda client, _: reset_dataset(client, "contacts"), "guardian_removed"),
+}
 
 
 @pytest.fixture
@@ -141,18 +157,36 @@ def test_bounced_sibling_mail_is_retried_to_the_corrected_guardian(client, sink,
     assert [mail.to for mail in sink.get_mails()] == [CORRECTED]
 
 
-def test_mail_to_guardian_who_opted_out_is_cancelled(client, student, run_worker):
+@pytest.mark.parametrize("change", GUARDIAN_CHANGES)
+def test_failed_mail_is_cancelled_by_guardian_change(client, student, exhaust_retries, change):
+    change_guardian, expected_cause = GUARDIAN_CHANGES[change]
+    exhaust_retries()
+
+    change_guardian(client, student)
+
+    assert get_delivery(client, "status", "cause") == ("cancelled", expected_cause)
+
+
+@pytest.mark.parametrize("change", GUARDIAN_CHANGES)
+def test_mail_retried_after_guardian_change_is_cancelled(client, student, sink, run_worker, change):
+    change_guardian, expected_cause = GUARDIAN_CHANGES[change]
+    sink.set_mode(MOTHER, SinkMode.UNKNOWN_RECIPIENT)
+    run_worker()
+    change_guardian(client, student)
+
+    retry_delivery(client)
+    run_worker()
+
+    assert get_delivery(client, "status", "cause", "attempts") == ("cancelled", expected_cause, 1)
+
+
+def test_opt_out_leaves_queued_broadcast(client):
+    student = create_student(client, emails=[MOTHER])
+    send_message(client)
+
     update_guardian(client, student, notify=False)
-    run_worker()
 
-    assert get_delivery(client, "status", "cause", "attempts") == ("cancelled", "opted_out", 0)
-
-
-def test_mail_about_deleted_student_is_cancelled(client, student, run_worker):
-    client.delete(f"/students/{student['id']}")
-    run_worker()
-
-    assert get_delivery(client, "status", "cause") == ("cancelled", "guardian_removed")
+    assert get_delivery(client, "status") == ("queued",)
 
 
 def test_shared_address_is_mailed_while_one_sibling_remains(client, sink, run_worker):
