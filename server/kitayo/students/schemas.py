@@ -55,7 +55,7 @@ class Presence(StrEnum):
 class GuardianInput(ApiModel):
     id: UUID | None = Field(
         default=None,
-        description="An existing or client-generated id. Without it, email identifies the guardian.",
+        description="Existing or client-generated. Without it, email and then name identify the guardian.",
     )
     name: Annotated[Text, Field(max_length=MAX_NAME_LENGTH)] = ""
     email: EmailAddress

@@ -1,5 +1,7 @@
 """Creates, updates and deletes students with their guardians."""
 
+from collections import defaultdict
+from collections.abc import Callable
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -19,6 +21,11 @@ from kitayo.students.schemas import (
     GuardianInput,
     StudentCreate,
     StudentUpdate,
+)
+
+GUARDIAN_MATCHING_KEYS: tuple[Callable[[Guardian | GuardianInput], str], ...] = (
+    lambda guardian: guardian.email.lower(),
+    lambda guardian: create_matching_key(guardian.name),
 )
 
 
@@ -116,18 +123,12 @@ def _check_identity(
 
 
 def _replace_guardians(student: Student, inputs: list[GuardianInput]) -> None:
-    """Keep the row of each guardian that remains, since queued deliveries refer to it."""
-    unmatched_by_id = {guardian.id: guardian for guardian in student.guardians}
-    listed_ids = {fields.id for fields in inputs}
+    """Keep the row of each guardian that remains, since unsent deliveries refer to it."""
+    stored_by_id = {guardian.id: guardian for guardian in student.guardians}
+    guardian_ids = _resolve_guardian_ids(student.guardians, inputs)
     guardians = []
-    for position, fields in enumerate(inputs):
-        ids_with_same_email = (
-            guardian.id
-            for guardian in unmatched_by_id.values()
-            if guardian.id not in listed_ids and guardian.email.lower() == fields.email.lower()
-        )
-        guardian_id = fields.id or next(ids_with_same_email, uuid4())
-        guardian = unmatched_by_id.pop(guardian_id, None) or Guardian(id=guardian_id, email=fields.email)
+    for position, (guardian_id, fields) in enumerate(zip(guardian_ids, inputs, strict=True)):
+        guardian = stored_by_id.get(guardian_id) or Guardian(id=guardian_id, email=fields.email)
         if guardian.email.lower() != fields.email.lower():
             guardian.bounced_at = None
         guardian.position = position
@@ -137,3 +138,17 @@ def _replace_guardians(student: Student, inputs: list[GuardianInput]) -> None:
         guardian.notify = fields.notify
         guardians.append(guardian)
     student.guardians = guardians
+
+
+def _resolve_guardian_ids(stored: list[Guardian], inputs: list[GuardianInput]) -> list[UUID]:
+    """Return each input's own id, or the id of a stored guardian with its email or else name, or a new id."""
+    guardian_ids = [fields.id for fields in inputs]
+    for get_key in GUARDIAN_MATCHING_KEYS:
+        unmatched_ids: dict[str, list[UUID]] = defaultdict(list)
+        for guardian in stored:
+            if guardian.id not in guardian_ids and (key := get_key(guardian)):
+                unmatched_ids[key].append(guardian.id)
+        for index, fields in enumerate(inputs):
+            if guardian_ids[index] is None and (candidate_ids := unmatched_ids[get_key(fields)]):
+                guardian_ids[index] = candidate_ids.pop(0)
+    return [guardian_id or uuid4() for guardian_id in guardian_ids]

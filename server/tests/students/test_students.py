@@ -120,11 +120,9 @@ def test_update_changes_only_the_sent_fields(client):
 
 
 def test_update_refuses_null_name(client):
-    assert get_error(patch_student(client, create_student(client), name=None)) == (
-        422,
-        "invalid_value",
-        "name",
-    )
+    response = patch_student(client, create_student(client), name=None)
+
+    assert get_error(response) == (422, "invalid_value", "name")
 
 
 def test_guardians_keep_their_ids_when_matched_by_id_or_email(client):
@@ -138,6 +136,19 @@ def test_guardians_keep_their_ids_when_matched_by_id_or_email(client):
         (second_id, "B@example.com"),
         (first_id, "new@example.com"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("stored_name", "name", "is_kept"), [("母", "母", True), ("母", "父", False), ("", "", False)]
+)
+def test_guardian_with_new_email_and_no_id_is_matched_by_name(client, stored_name, name, is_kept):
+    student = create_student(client, guardians=[{"name": stored_name, "email": "typo@example.com"}])
+
+    updated = read_json(
+        patch_student(client, student, guardians=[{"name": name, "email": "new@example.com"}])
+    )
+
+    assert (updated["guardians"][0]["id"] == student["guardians"][0]["id"]) is is_kept
 
 
 @pytest.mark.parametrize(("email", "is_marked"), [("Mother@example.com", True), ("new@example.com", False)])
