@@ -6,6 +6,7 @@ from pydantic import Field
 
 from kitayo.core.schemas import OMITTED, ApiModel, ItemList, Page, Text
 from kitayo.mail.models import AlertCode, DeliveryCause, DeliveryStatus, MessageKind, TemplateCategory
+from kitayo.students.schemas import MAX_GRADE_LENGTH, NormalizedWidth
 
 MAX_SUBJECT_LENGTH = 200
 MAX_BODY_LENGTH = 10_000
@@ -56,7 +57,7 @@ class AllAudience(ApiModel):
 
 class GradeAudience(ApiModel):
     type: Literal["grade"]
-    grade: Annotated[Text, Field(max_length=100)]
+    grade: Annotated[Text, Field(max_length=MAX_GRADE_LENGTH), NormalizedWidth]
 
 
 class StudentsAudience(ApiModel):

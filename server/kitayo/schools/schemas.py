@@ -79,6 +79,7 @@ class SchoolUpdate(ApiModel):
     notify_leave: bool = OMITTED
     dup_window_min: DuplicateWindow = OMITTED
     late_alert_minutes: LateAlertMinutes = OMITTED
+    kiosk_pin: Pin = Field(default=OMITTED, description="Unlike /school/change-pin, needs only the token.")
 
 
 class SchoolResponse(SchoolProfile):

@@ -50,6 +50,8 @@ def create_school(session: Session, operator: Operator, fields: SchoolCreate, no
 
 def update_school(session: Session, school: School, update: SchoolUpdate) -> None:
     changes = update.model_dump(exclude_unset=True)
+    if "kiosk_pin" in changes:
+        changes["kiosk_pin_hash"] = hash_pin(changes.pop("kiosk_pin"))
     previous_prefecture = school.prefecture
     for name, value in changes.items():
         setattr(school, name, value)

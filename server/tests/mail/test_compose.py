@@ -49,6 +49,10 @@ def test_grade_audience_names_only_that_grades_sibling(client, students, sink, r
     assert [mail.body for mail in sink.get_mails()] == ["青木 蓮"]
 
 
+def test_grade_audience_ignores_character_width(client, students):
+    assert send_message(client, audience={"type": "grade", "grade": "小５"})["recipientCount"] == 1
+
+
 def test_guardian_audience_reaches_one_guardian(client, students, sink, run_worker):
     send_message(client, audience={"type": "guardians", "guardianIds": [students[2]["guardians"][1]["id"]]})
     run_worker()

@@ -31,6 +31,12 @@ def test_update_changes_only_the_sent_fields(client):
     assert read_json(patch_school(client, notifyLeave=False)) == {**school, "notifyLeave": False}
 
 
+def test_update_replaces_the_pin(client):
+    read_json(patch_school(client, kioskPin="9876"))
+
+    assert (verify_pin(client, PIN).status_code, verify_pin(client, "9876").status_code) == (403, 204)
+
+
 def test_prefecture_is_stored_by_name_with_coordinates(client):
     school = read_json(patch_school(client, prefecture="13"))
 

@@ -374,6 +374,7 @@ def upgrade() -> None:
                 "guardian_removed",
                 "opted_out",
                 "event_corrected",
+                "student_arrived",
                 "cancelled_by_operator",
                 name="deliverycause",
                 native_enum=False,
@@ -461,6 +462,7 @@ def upgrade() -> None:
     op.create_table(
         "late_notices",
         sa.Column("guardians_mailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column("school_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
