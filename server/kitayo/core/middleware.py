@@ -1,9 +1,10 @@
-"""ASGI middleware: request logging, the request body limit and compression."""
+"""ASGI middleware: request logging, the request body limit, cache control and compression."""
 
 import logging
 import time
 
 from fastapi import FastAPI
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -61,9 +62,25 @@ class BodyLimitErrorMiddleware:
         await self.app(scope, receive, replace_or_send)
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of a device's HTTP cache, where personal data would outlive a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def add_header_and_send(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, add_header_and_send)
+
+
 def register_middleware(app: FastAPI) -> None:
     # The middleware added last runs first.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)

@@ -47,6 +47,11 @@ def test_unknown_path_gives_api_error(anonymous_client):
     assert get_error(anonymous_client.get("/missing")) == (404, "not_found", None)
 
 
+@pytest.mark.parametrize("path", ["/students", "/export/students"])
+def test_response_forbids_caching(client, path):
+    assert client.get(path).headers["Cache-Control"] == "no-store"
+
+
 def test_large_response_is_compressed(client):
     create_student(client, notes="あ" * 2000)
 
