@@ -13,6 +13,7 @@ export interface Layout {
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  const isTablet = width >= sizes.tabletMinWidth;
+  // A phone in landscape is as wide as a tablet.
+  const isTablet = width >= sizes.tabletMinWidth && height >= sizes.tabletMinHeight;
   return { width, height, isTablet, isLandscape: width > height, gutter: isTablet ? spacing.xl : spacing.lg };
 }

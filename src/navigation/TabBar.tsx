@@ -23,8 +23,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const mailBadgeCount = useMailBadgeCount();
   const activeName = state.routes[state.index]?.name;
+  const padding = {
+    paddingBottom: Math.max(insets.bottom, spacing.sm),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View role="tablist" style={[styles.bar, padding]}>
       <TabButton label={t('tabs.Kiosk')} icon="door-open" onPress={lockKiosk} />
       {staffTabs.map(({ name, icon }) => (
         <TabButton

@@ -101,6 +101,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   tabletMinWidth: 768,
+  tabletMinHeight: 500,
   formMaxWidth: 640,
   listPaneWidth: 380,
 } as const;

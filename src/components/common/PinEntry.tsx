@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { MAX_PIN_ATTEMPTS, PIN_LENGTH, useLockStore, verifyPin } from '../../store/lockStore';
@@ -47,6 +48,7 @@ export function PinEntry({ onVerified, onInput }: PinEntryProps): ReactElement {
   const wrongMessage = isWrong
     ? t('pin.wrong', { count: Math.max(MAX_PIN_ATTEMPTS - failedAttemptCount, 1) })
     : '';
+  useErrorAnnouncement(wrongMessage);
   const message = isLockedOut ? t('pin.lockedOut', { count: Math.max(lockoutSeconds, 1) }) : wrongMessage;
 
   return (
@@ -67,7 +69,14 @@ export function PinEntry({ onVerified, onInput }: PinEntryProps): ReactElement {
           />
         ))}
       </View>
-      <Text role="alert" color={colors.dangerText} centered style={styles.message}>
+      {/* The lockout counts down every second, so it is not a live region. */}
+      <Text
+        role="alert"
+        aria-live={isLockedOut ? 'off' : 'polite'}
+        color={colors.dangerText}
+        centered
+        style={styles.message}
+      >
         {message}
       </Text>
       <View style={[styles.keypad, { width: keypadWidth }]}>

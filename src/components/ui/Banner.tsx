@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { radius, sizes, spacing, tones, type Tone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +42,7 @@ export function Banner({
   const { t } = useTranslation();
   const { gutter } = useLayout();
   const { text: color, tint } = tones[tone];
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

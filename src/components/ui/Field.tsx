@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { colors, radius, sizes, spacing } from '../../styles/theme';
 import { Text } from './Text';
 
@@ -38,6 +39,7 @@ export function Field({
 }
 
 export function FieldMessage({ hint, error }: Pick<FieldProps, 'hint' | 'error'>): ReactElement | null {
+  useErrorAnnouncement(error);
   if (error) {
     return (
       <Text variant="caption" role="alert" aria-live="polite" color={colors.dangerText}>

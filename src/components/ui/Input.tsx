@@ -44,6 +44,8 @@ export function Input({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
+        // iOS scrolls the form to the cursor only if the multiline input does not scroll itself.
+        scrollEnabled={props.multiline ? false : undefined}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

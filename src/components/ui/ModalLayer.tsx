@@ -1,58 +1,27 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useContext, type ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { colors, spacing } from '../../styles/theme';
+import { PanelLayer, type PanelLayerProps } from './PanelLayer';
 
-const ENTRANCE_DURATION_MS = 180;
-
-interface ModalLayerProps {
-  label: string;
-  placement: 'center' | 'bottom';
-  onClose: () => void;
-  panelStyle: ViewStyle;
-  children: ReactNode;
-  /** Rendered above the panel, inside the same native modal. */
-  overlay?: ReactNode;
-}
+const IsInOverlayContext = createContext(false);
 
 /**
- * A panel over a backdrop, clear of the keyboard and the safe area. The native transition is disabled because
- * iOS cannot present a modal while another is still being dismissed.
+ * A PanelLayer in a native modal. The native transition is disabled because iOS cannot present a modal while
+ * another is still being dismissed.
+ *
+ * A ModalLayer in another's `overlay` shares that native modal. When two stacked native modals close together,
+ * iOS can dismiss only the upper one, and the lower one then blocks every touch.
  */
-export function ModalLayer({
-  label,
-  placement,
-  onClose,
-  panelStyle,
-  children,
-  overlay,
-}: ModalLayerProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    Animated.timing(progress, {
-      toValue: 1,
-      duration: ENTRANCE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-  }, [progress]);
-
-  const isCentered = placement === 'center';
-  const slideDistance = isCentered || isMotionReduced ? 0 : 64;
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [slideDistance, 0] });
+export function ModalLayer({ label, overlay, ...props }: PanelLayerProps & { label: string }): ReactElement {
+  const isInOverlay = useContext(IsInOverlayContext);
+  const layer = <PanelLayer {...props} overlay={<IsInOverlayContext value>{overlay}</IsInOverlayContext>} />;
+  if (isInOverlay) {
+    return (
+      <View role="dialog" aria-label={label} style={StyleSheet.absoluteFill}>
+        {layer}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -61,34 +30,9 @@ export function ModalLayer({
       animationType="none"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={props.onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View
-          style={[styles.layer, isCentered && styles.centeredLayer, { paddingTop: insets.top + spacing.xl }]}
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, panelStyle, { transform: [{ translateY }] }]}
-          >
-            {children}
-          </Animated.View>
-          {overlay}
-        </View>
-      </KeyboardAvoidingView>
+      {layer}
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  layer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centeredLayer: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  panel: { width: '100%', flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface },
-});

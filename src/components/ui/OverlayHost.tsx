@@ -4,20 +4,26 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { useOverlayStore } from './overlayStore';
 import { Toast } from './Toast';
 
-/**
- * Renders the current toast and confirmation. The app root and each open Sheet mount one host, because a native
- * modal covers everything outside it, and iOS presents a second modal only from inside the first.
- */
+/** Renders the current toast and confirmation at the app's root while no Sheet is open. */
 export function OverlayHost(): ReactElement | null {
-  const hostId = useId();
-  const { hostIds, toast, confirmation } = useOverlayStore();
-  useEffect(() => {
-    useOverlayStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
-    return () =>
-      useOverlayStore.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
+  const isSheetOpen = useOverlayStore((state) => state.sheetIds.length > 0);
+  return isSheetOpen ? null : <Overlays />;
+}
 
-  if (hostIds.at(-1) !== hostId) return null;
+/** Renders them inside the topmost Sheet, because its native modal covers the root. */
+export function SheetOverlayHost(): ReactElement | null {
+  const sheetId = useId();
+  const isTopmost = useOverlayStore((state) => state.sheetIds.at(-1) === sheetId);
+  useEffect(() => {
+    useOverlayStore.setState((state) => ({ sheetIds: [...state.sheetIds, sheetId] }));
+    return () =>
+      useOverlayStore.setState((state) => ({ sheetIds: state.sheetIds.filter((id) => id !== sheetId) }));
+  }, [sheetId]);
+  return isTopmost ? <Overlays /> : null;
+}
+
+function Overlays(): ReactElement {
+  const { toast, confirmation } = useOverlayStore();
   return (
     <>
       {toast && <Toast {...toast} />}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { colors, radius, sizes, spacing } from '../../styles/theme';
@@ -55,10 +55,7 @@ export function Select<Value extends string | number | null>({
         aria-valuetext={displayText}
         aria-expanded={isOpen}
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         style={[controlStyles.frame, styles.trigger, Boolean(fieldProps.error) && controlStyles.invalid]}
       >
         <Text variant="bodyLarge" muted={!selectedOption} numberOfLines={1} style={styles.fill}>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { renderWithProviders } from '../../../dev/testing/render';
 import { Sheet, showToast, Text } from '.';
@@ -33,6 +34,34 @@ test('a sheet with changes closes when the user discards them', async () => {
   await pressButton('Close');
   await pressButton('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+const getNativeModals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
+test('a confirmation over a sheet opens no second native modal', async () => {
+  await renderSheet(true);
+  await pressButton('Close');
+  expect(getNativeModals().length).toBe(1);
+});
+
+test('a confirmation hides the sheet from screen readers', async () => {
+  await renderSheet(true);
+  await pressButton('Close');
+  expect(screen.queryByText('Form')).toBeNull();
+});
+
+test("Android's back button closes the confirmation and keeps the sheet", async () => {
+  const onClose = await renderSheet(true);
+  await pressButton('Close');
+  await fireEvent(getNativeModals()[0]!, 'requestClose');
+  expect(screen.getByText('Form')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await renderSheet(false);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('a toast is rendered once while a sheet is open', async () => {

@@ -8,7 +8,8 @@ import { colors, radius, sizes, spacing } from '../../styles/theme';
 import { confirmDiscard } from './discardGuard';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
-import { OverlayHost } from './OverlayHost';
+import { SheetOverlayHost } from './OverlayHost';
+import { resolveConfirmation, useOverlayStore } from './overlayStore';
 import { Text } from './Text';
 
 const MIN_SWIPE_DISTANCE = 48;
@@ -48,8 +49,11 @@ function OpenSheet({
   const { t } = useTranslation();
   const { isTablet, gutter } = useLayout();
   const insets = useSafeAreaInsets();
+  const isConfirming = useOverlayStore((state) => state.confirmation !== null);
 
   async function requestClose(): Promise<void> {
+    // A confirmation shares this sheet's native modal, which receives Android's back button.
+    if (isConfirming) return resolveConfirmation(false);
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
@@ -62,7 +66,8 @@ function OpenSheet({
       placement={isTablet ? 'center' : 'bottom'}
       onClose={() => void requestClose()}
       panelStyle={{ ...shape, height: scroll ? undefined : 640 }}
-      overlay={<OverlayHost />}
+      overlay={<SheetOverlayHost />}
+      isCovered={isConfirming}
     >
       <SwipeDownArea onSwipeDown={() => void requestClose()}>
         {!isTablet && <View style={styles.handle} />}

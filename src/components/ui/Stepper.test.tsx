@@ -48,3 +48,11 @@ test.each(['181', '0', '1.5', 'abc'])(
     expect(onChange).not.toHaveBeenCalled();
   },
 );
+
+test('a typed value is committed when the screen closes without a blur', async () => {
+  const onChange = await renderStepper(15);
+  await fireEvent.press(screen.getByRole('button', { name: /^Delay:/ }));
+  await fireEvent.changeText(screen.getByLabelText('Delay'), '42');
+  await screen.unmount();
+  expect(onChange.mock.calls).toEqual([[42]]);
+});

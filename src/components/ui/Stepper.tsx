@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,9 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const typedValue = /^-?\d+$/.test(typedText ?? '') ? Number(typedText) : null;
+  // The input keeps the text as typed, because replacing it interrupts the Japanese keyboard's composition.
+  const normalizedText = typedText?.normalize('NFKC') ?? '';
+  const typedValue = /^-?\d+$/.test(normalizedText) ? Number(normalizedText) : null;
   const rangeError =
     typedText && (typedValue === null || typedValue < min || typedValue > max)
       ? t('validation.range', { min, max })
@@ -51,6 +53,10 @@ export function Stepper({
     setTypedText(null);
     if (typedValue !== null && typedValue !== value) onChange(typedValue);
   }
+
+  // On a device, pressing the back button does not blur the input.
+  const commitOnUnmount = useEffectEvent(commitTypedValue);
+  useEffect(() => () => commitOnUnmount(), []);
 
   return (
     <SettingRow hasWideControl label={label} hint={hint} error={rangeError ?? error}>
@@ -82,7 +88,7 @@ export function Stepper({
             enterKeyHint="done"
             isInvalid={Boolean(rangeError)}
             value={typedText}
-            onChangeText={(text) => setTypedText(text.normalize('NFKC'))}
+            onChangeText={setTypedText}
             onBlur={commitTypedValue}
             style={styles.inputFrame}
             inputStyle={styles.input}

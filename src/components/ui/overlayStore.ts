@@ -19,13 +19,17 @@ export interface ConfirmOptions {
 }
 
 interface OverlayState {
-  /** Mounted OverlayHosts, in mount order. Only the last one renders. */
-  hostIds: string[];
+  /** The open sheets, in mount order. */
+  sheetIds: string[];
   toast: ToastOptions | null;
   confirmation: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ hostIds: [], toast: null, confirmation: null }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  sheetIds: [],
+  toast: null,
+  confirmation: null,
+}));
 
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
 let isSuspended = false;

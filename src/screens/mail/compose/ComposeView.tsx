@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormErrorBanner } from '../../../components/common/FormErrorBanner';
 import { showSubmitToast } from '../../../components/common/showSubmitToast';
@@ -31,10 +31,7 @@ export function ComposeView({ draftForm, onSent }: ComposeViewProps): ReactEleme
   const { submit, isSubmitting } = useSubmit();
   const [validDraft, setValidDraft] = useState<Draft | null>(null);
 
-  const openPreview = form.handleSubmit((draft) => {
-    Keyboard.dismiss();
-    setValidDraft(draft);
-  });
+  const openPreview = form.handleSubmit((draft) => setValidDraft(draft));
 
   async function sendDraft(draft: Draft): Promise<void> {
     const result = await submit(
