@@ -9,6 +9,7 @@ import { stubApi } from '../dev/testing/session';
 import { App } from './App';
 import { askConfirmation, showToast } from './components/ui';
 import { queryClient } from './services/api/queryClient';
+import { signOut } from './services/sync/session';
 import { unlock } from './store/lockStore';
 
 // With an empty cache, the first render also transpiles the modules that React Native loads lazily.
@@ -79,6 +80,16 @@ test('an unlocked app restarts on the locked kiosk, also offline', async () => {
   await launchApp(adapters);
 
   expect(await findButton('Exit kiosk')).toBeOnTheScreen();
+});
+
+test('sign-out deletes the copies of imported and exported files', async () => {
+  const { files } = await launchApp();
+  await signIn();
+  jest.mocked(files.deleteCachedFiles).mockClear();
+
+  await act(signOut);
+
+  expect(files.deleteCachedFiles).toHaveBeenCalledTimes(1);
 });
 
 test('a failure to read secure storage at startup can be retried', async () => {

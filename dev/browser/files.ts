@@ -43,4 +43,6 @@ export const browserFiles: FileAdapter = {
   shareCsvText: async ({ fileName, text }) => saveBlob(fileName, new Blob([text], { type: 'text/csv' })),
   shareCsvDownload: ({ fileName, url, ...options }) => saveUrl(fileName, url, options),
   openBundledPdf: ({ fileName, assetModule }) => saveUrl(fileName, Asset.fromModule(assetModule).uri),
+  // A browser keeps no copies.
+  deleteCachedFiles: async () => undefined,
 };

@@ -35,6 +35,7 @@ export function createMemoryAdapters(): DeviceAdapters {
       pickCsvFile: jest.fn().mockResolvedValue(null),
       shareCsvText: jest.fn().mockResolvedValue(undefined),
       shareCsvDownload: jest.fn().mockResolvedValue(undefined),
+      deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
       openBundledPdf: jest.fn().mockResolvedValue(undefined),
     },
     mailComposer: { compose: jest.fn().mockResolvedValue('opened') },

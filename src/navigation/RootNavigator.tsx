@@ -6,6 +6,8 @@ import { SchoolLoadingScreen } from '../screens/auth/SchoolLoadingScreen';
 import { SchoolSetupScreen } from '../screens/auth/SchoolSetupScreen';
 import { KioskScreen } from '../screens/kiosk/KioskScreen';
 import { SignageScreen } from '../screens/signage/SignageScreen';
+import { useDevice } from '../services/device/DeviceContext';
+import { logStorageError } from '../services/storage/storedValue';
 import { useAuthStore } from '../store/authStore';
 import { useLockStore } from '../store/lockStore';
 import { useSchoolStore } from '../store/schoolStore';
@@ -24,6 +26,12 @@ export function RootNavigator(): ReactElement {
   const isLocked = isSignedIn && schoolStatus === 'ready' && lockMode !== 'unlocked';
   useEffect(() => (isLocked ? suspendOverlays() : undefined), [isLocked]);
   useEffect(() => (isSignedIn ? dismissOverlays : undefined), [isSignedIn]);
+
+  // Imported and exported files contain the account's personal data.
+  const { files } = useDevice();
+  useEffect(() => {
+    if (!isSignedIn) files.deleteCachedFiles().catch(logStorageError);
+  }, [files, isSignedIn]);
 
   if (!isSignedIn) return <AuthNavigator />;
   if (schoolStatus === 'missing') return <SchoolSetupScreen />;

@@ -1,5 +1,6 @@
-import { useAudioPlayer } from 'expo-audio';
+import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect } from 'react';
 
 import arriveSound from '../../../assets/sounds/arrive.wav';
 import leaveSound from '../../../assets/sounds/leave.wav';
@@ -8,6 +9,10 @@ import type { EventType } from '../../services/api/schema';
 /** Returns the function that plays the sound and haptic of a recorded arrival or departure. */
 export function useCheckInFeedback(): (type: EventType) => void {
   const players = { arrive: useAudioPlayer(arriveSound), leave: useAudioPlayer(leaveSound) };
+  useEffect(() => {
+    // By default, iOS stops another app's music for each sound, and Android ignores silent mode.
+    void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  }, []);
 
   return (type) => {
     const player = players[type];

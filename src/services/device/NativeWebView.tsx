@@ -11,6 +11,9 @@ export function NativeWebView({ url, title, onLoad, onError }: WebViewProps): Re
       onLoad={() => onLoad()}
       onError={() => onError()}
       onHttpError={() => onError()}
+      // The page is blank after the system ends its process: the first event is iOS's, the second Android's.
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
       setSupportMultipleWindows={false}
     />
   );

@@ -1,5 +1,6 @@
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { DownloadTask, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { files } from './files';
@@ -49,19 +50,53 @@ const download = {
 };
 
 test('a download sends the headers and shares the saved file', async () => {
-  const downloadFile = jest
-    .spyOn(File, 'downloadFileAsync')
-    .mockImplementation(async (_url, file) => file as File);
+  const createTask = jest.spyOn(File, 'createDownloadTask');
   await files.shareCsvDownload(download);
-  expect(downloadFile).toHaveBeenCalledWith(download.url, expect.any(File), {
+  expect(createTask).toHaveBeenCalledWith(download.url, expect.any(File), {
     headers: download.headers,
     signal: download.signal,
+    sessionType: 'foreground',
   });
   expect(getSharedFile(0).name).toBe('points.csv');
 });
 
 test('a failed download shares nothing', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('status 401'));
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockRejectedValue(new Error('status 401'));
   await expect(files.shareCsvDownload(download)).rejects.toThrow('status 401');
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+async function writeCacheFile(...pathSegments: string[]) {
+  const file = new File(Paths.cache, ...pathSegments);
+  file.create({ intermediates: true, overwrite: true });
+  await file.write('content');
+  return file;
+}
+
+async function openPdf(canPreview: boolean) {
+  const { uri } = await writeCacheFile('ExponentAsset-1.pdf');
+  const asset = { downloadAsync: async () => ({ localUri: uri }) } as Asset;
+  jest.spyOn(Asset, 'fromModule').mockReturnValue(asset);
+  jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(canPreview);
+  const preview = jest.spyOn(File.prototype, 'preview').mockResolvedValue();
+  await files.openBundledPdf({ fileName: 'manual.pdf', assetModule: 1 });
+  return preview;
+}
+
+test('a bundled PDF is previewed under the given name', async () => {
+  const preview = await openPdf(true);
+  expect(preview.mock.contexts.map((file) => file.name)).toEqual(['manual.pdf']);
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a bundled PDF is shared when the device has no viewer', async () => {
+  await openPdf(false);
+  expect(await getSharedFile(0).text()).toBe('content');
+});
+
+test('deleteCachedFiles deletes picked and shared files', async () => {
+  const pickedFile = await writeCacheFile('DocumentPicker', 'roster.csv');
+  await files.shareCsvText({ fileName: 'students.csv', text: 'name' });
+  await files.deleteCachedFiles();
+  expect([pickedFile.exists, getSharedFile(0).exists]).toEqual([false, false]);
 });

@@ -16,10 +16,19 @@ const CSV_MIME_TYPES = [
   'application/octet-stream',
 ];
 
+const SHARED_DIRECTORY_NAME = 'shared';
+// expo-document-picker copies each picked file here and never deletes it.
+const PICKED_DIRECTORY_NAME = 'DocumentPicker';
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 /** Deletes the previous shared file first, because exports contain personal data. */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteCacheDirectory(SHARED_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName);
 }
@@ -50,7 +59,11 @@ export const files: FileAdapter = {
   },
 
   async shareCsvDownload({ fileName, url, headers, signal }) {
-    await shareCsvFile(await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers, signal }));
+    const file = prepareSharedFile(fileName);
+    // The server sends nothing until the export is complete. A task's read timeout is 60 seconds;
+    // File.downloadFileAsync's is 10 on Android. An iOS background session would wait offline instead of failing.
+    await File.createDownloadTask(url, file, { headers, signal, sessionType: 'foreground' }).downloadAsync();
+    await shareCsvFile(file);
   },
 
   async openBundledPdf({ fileName, assetModule }) {
@@ -59,5 +72,10 @@ export const files: FileAdapter = {
     await new File(asset.localUri ?? asset.uri).copy(file);
     if (await file.canPreview()) await file.preview();
     else await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async deleteCachedFiles() {
+    deleteCacheDirectory(SHARED_DIRECTORY_NAME);
+    deleteCacheDirectory(PICKED_DIRECTORY_NAME);
   },
 };

@@ -27,6 +27,8 @@ export interface FileAdapter {
   }): Promise<void>;
   /** `assetModule` is the value of an imported `.pdf` file. */
   openBundledPdf(document: { fileName: string; assetModule: number }): Promise<void>;
+  /** Deletes the app's copies of picked and shared files. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 export interface MailComposer {

@@ -20,6 +20,12 @@ test('an expired token still opens the kiosk offline', async () => {
   expect(getAccountId()).toBe('operator');
 });
 
+test('a token that the keychain kept across a reinstall opens no session', async () => {
+  await AsyncStorage.clear();
+  await restoreSession();
+  expect(getAccountId()).toBeNull();
+});
+
 test('the PIN hash is kept out of AsyncStorage', async () => {
   expect(await readStorage()).not.toContain(useSchoolStore.getState().school!.kioskPinHash);
 });

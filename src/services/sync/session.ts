@@ -49,7 +49,8 @@ async function openAccount(token: string): Promise<void> {
 /** Opens the stored session, if any, without using the network. */
 export async function restoreSession(): Promise<void> {
   const token = await loadToken();
-  if (token) await openAccount(token);
+  // The iOS keychain outlives an uninstall, and AsyncStorage does not. A reinstalled app must start signed out.
+  if (token && (await storedCacheOwner.load())) await openAccount(token);
   else await expireToken();
 }
 
