@@ -28,7 +28,7 @@ test('data screen', async ({ app, demoAccount, saveScreenshot }) => {
 test('data screen offline', async ({ app, account, saveScreenshot }) => {
   await app.page.route('**/datasets', (route) => route.abort());
   await openDataScreen(app, account);
-  await saveScreenshot('data-loading');
+  await saveScreenshot('data-loading', { isLoading: true });
   await expect(app.getButton(app.t('common:retry'))).toBeVisible();
   await saveScreenshot('data-offline');
 });
@@ -46,7 +46,7 @@ test('import', async ({ app, account, saveScreenshot }) => {
   await saveScreenshot('import-preview');
 
   await app.page.route('**/import/**', async (route) => {
-    await saveScreenshot('import-progress');
+    await saveScreenshot('import-progress', { isLoading: true });
     await route.continue();
   });
   await commitButton.click();

@@ -73,7 +73,7 @@ test('loading, error and empty', async ({ app, account, saveScreenshot }) => {
     await route.abort();
   });
   await app.openKiosk(account);
-  await saveScreenshot('kiosk-loading');
+  await saveScreenshot('kiosk-loading', { isLoading: true });
 
   release();
   await expect(app.page.getByText(app.t('kiosk:loadFailed'))).toBeVisible();

@@ -1,10 +1,8 @@
-import path from 'node:path';
-
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 
 import { Account, Sink } from './api';
 import { App } from './app';
-import { rootDirectory } from './config';
+import { createScreenshotSaver, type SaveScreenshot } from './screenshots';
 
 export { expect };
 export { createAddress, getApiUrl, PIN } from './api';
@@ -22,7 +20,7 @@ interface Fixtures {
   /** Another device, with its own storage. */
   secondApp: App;
   /** Writes screenshots/<device>-<language>/<name>.png. */
-  saveScreenshot: (name: string) => Promise<void>;
+  saveScreenshot: SaveScreenshot;
 }
 
 async function provideApp(
@@ -53,9 +51,5 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
   saveScreenshot: ({ page }, provide, testInfo) =>
-    provide(async (name) => {
-      const screenshotPath = path.join(rootDirectory, 'screenshots', testInfo.project.name, `${name}.png`);
-      await page.mouse.move(0, 0);
-      await page.screenshot({ path: screenshotPath, animations: 'disabled' });
-    }),
+    provide(createScreenshotSaver(page, testInfo.project.name)),
 });
