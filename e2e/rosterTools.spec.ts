@@ -6,7 +6,7 @@ import { expect, getApiUrl, test } from './support/fixtures';
 import { getAfternoonTimeZone, openRosterTool } from './support/frontDesk';
 import { postEvent } from './support/students';
 
-test('attendance days can be set for a whole grade', async ({ app, page, account }) => {
+test('expected days can be set for a whole grade', async ({ app, page, account }) => {
   const classmates = [
     await account.createStudent({ name: 'Aoki', grade: '小5' }),
     await account.createStudent({ name: 'Baba', grade: '小5' }),

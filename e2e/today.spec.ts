@@ -106,7 +106,7 @@ test('marking a student absent takes them off the expected list, and can be undo
   await app.getButton('Absent today').click();
   await expect(page.getByText('Not arrived (0)')).toBeVisible();
   await page.getByRole('button', { name: /Aoki.*Absent/ }).click();
-  await app.getButton('Not absent after all').click();
+  await app.getButton('Undo absence').click();
 
   await expect(page.getByText('Not arrived (1)')).toBeVisible();
 });

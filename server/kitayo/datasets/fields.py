@@ -56,7 +56,7 @@ HEADER_ALIASES: Mapping[CsvField, str] = {
     CsvField.GRADE: "学年",
     CsvField.NOTES: "メモ 備考 note memo",
     CsvField.ACTIVE: "在籍 在籍中 有効",
-    CsvField.EXPECTED_DAYS: "通塾予定 出席予定",
+    CsvField.EXPECTED_DAYS: "通塾曜日 通塾予定 出席予定",
     CsvField.GUARDIAN_NAME: "保護者名 保護者氏名 保護者 guardian parentname parent",
     CsvField.GUARDIAN_EMAIL: (
         "保護者メールアドレス 保護者メール メールアドレス メール eメール eメールアドレス "

@@ -17,7 +17,7 @@ export function Skeleton({
   borderRadius = radius.control,
   style,
 }: SkeletonProps): ReactElement {
-  return <View style={[styles.block, { width, height, borderRadius }, style]} />;
+  return <View aria-busy style={[styles.block, { width, height, borderRadius }, style]} />;
 }
 
 interface SkeletonListProps {

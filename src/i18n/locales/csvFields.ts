@@ -5,11 +5,11 @@ export const csvFields = defineLocale<Record<CsvField, { label: string; example:
   ja: {
     studentNo: { label: '生徒番号', example: '0012' },
     name: { label: '名前', example: '青木 陽菜' },
-    reading: { label: 'よみ', example: 'あおき ひな' },
+    reading: { label: 'ふりがな', example: 'あおき ひな' },
     grade: { label: '学年', example: '小5' },
     notes: { label: 'メモ', example: '自由に入力' },
     active: { label: '在籍', example: 'はい / いいえ' },
-    expectedDays: { label: '通塾予定', example: '月・木 17:00' },
+    expectedDays: { label: '通塾曜日', example: '月・木 17:00' },
     guardianName: { label: '保護者名', example: '青木 恵' },
     guardianEmail: { label: 'メール', example: 'aoki@example.jp' },
     relation: { label: '続柄', example: '母' },

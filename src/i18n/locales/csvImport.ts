@@ -44,7 +44,7 @@ export const csvImport = defineLocale({
     renameHint: '{{row}}行目 ・ No. {{studentNo}}',
     mergesTitle: '1人にまとめる行',
     mergesHint:
-      '名前・よみ・学年が同じなので、同じ生徒として取り込みます。別の生徒なら生徒番号を付けてください。',
+      '名前・ふりがな・学年が同じなので、同じ生徒として取り込みます。別の生徒なら生徒番号を付けてください。',
     mergeRows: '{{rows}}行目',
     errorsTitle: '取り込めない行',
     skippedTitle: '取り込まなかった行',

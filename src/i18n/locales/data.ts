@@ -54,7 +54,7 @@ export const data = defineLocale({
       import: '入退室の記録の取り込み',
       export: '入退室の記録の書き出し',
       reset: '入退室の記録をリセット',
-      resetHint: '全員が退室の状態になります',
+      resetHint: '全員が「不在」になります',
       kept: '生徒とポイントは残ります。',
     },
     reset: {
@@ -66,7 +66,7 @@ export const data = defineLocale({
       exportFirst: '先に書き出す',
       confirmation: '確認のため RESET と入力',
       confirmationMismatch: '大文字で RESET と入力してください',
-      pin: '受付のPIN',
+      pin: '暗証番号',
       submit: '削除する',
       done: '{{name}}をリセットしました',
     },

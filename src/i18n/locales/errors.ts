@@ -33,7 +33,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     // Schools
     school_not_set_up: '先に教室の設定をしてください。',
     school_exists: '教室はすでに設定されています。',
-    wrong_pin: 'PINが違います',
+    wrong_pin: '暗証番号が違います',
     unknown_prefecture: '都道府県を一覧から選んでください',
     unknown_forecast_area: '予報地域を一覧から選んでください',
 
@@ -45,7 +45,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
 
     // Mail
     no_recipients: 'メールアドレスのある宛先を1件以上選んでください',
-    built_in_template: '最初から入っているテンプレートは、削除や種類の変更ができません',
+    built_in_template: '標準のテンプレートは、削除や種類の変更ができません',
 
     // Schedule
     end_before_start: '終了は開始と同じか、それより後にしてください',
@@ -71,7 +71,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
   en: {
     network_error: "Can't reach the server. Check the internet connection.",
     storage_error: "Couldn't save on this device. Check its free space.",
-    entry_expired: 'It waited over 30 minutes, so it was held back. Resend it if it is still true.',
+    entry_expired: 'It waited over 30 minutes, so it was held back. Resend it if it still applies.',
     unknown_error: 'Something went wrong. Try again.',
 
     required: 'Fill in this field',

@@ -3,10 +3,15 @@ import { defineLocale } from '../defineLocale';
 export const inquiry = defineLocale({
   ja: {
     title: 'お問い合わせ',
-    introduction:
-      'ご質問やご要望、不具合をお知らせください。送信の前にメールアプリで確認できます。',
+    introduction: 'ご質問やご要望、不具合をお知らせください。送信の前にメールアプリで確認できます。',
     category: '種類',
-    categories: { question: '質問', opinion: 'ご意見', request: 'ご要望', fault: '不具合', other: 'その他' },
+    categories: {
+      question: 'ご質問',
+      opinion: 'ご意見',
+      request: 'ご要望',
+      fault: '不具合',
+      other: 'その他',
+    },
     message: '内容',
     messageHint: '教室名とアプリのバージョンをメールに添えます。',
     faultHint: '行った操作と、そのとき表示された内容をお書きください。',

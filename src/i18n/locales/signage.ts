@@ -3,7 +3,7 @@ import { defineLocale } from '../defineLocale';
 export const signage = defineLocale({
   ja: {
     checkIn: 'うけつけ',
-    exit: 'サイネージを終了',
+    exit: '案内表示を終了',
     today: '今日の予定',
     tomorrow: '明日の予定',
     until: '〜{{time}}',

@@ -15,7 +15,7 @@ export const studentEdit = defineLocale({
     notes: 'メモ',
     notesHint: 'スタッフだけが見られます。',
     active: '在籍中',
-    activeHint: 'オフにすると受付と一斉メールの対象から外れます。履歴は残ります。',
+    activeHint: 'オフにすると受付とお知らせメールの対象から外れます。履歴は残ります。',
     guardians: {
       title: '保護者',
       none: '保護者がいなくても入退室は記録されますが、メールは送られません。',
@@ -26,7 +26,7 @@ export const studentEdit = defineLocale({
       email: 'メールアドレス',
       relation: '続柄',
       notify: '入退室メールを送る',
-      notifyHint: 'オフでも、一斉メールとほめメールは届きます。',
+      notifyHint: 'オフでも、お知らせメールとほめメールは届きます。',
       bounced: '{{date}}、このアドレスにメールが届きませんでした。',
       sendTest: 'テストメールを送る',
       saveBeforeTest: '保存すると、テストメールでアドレスを確認できます。',

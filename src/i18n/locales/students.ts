@@ -14,7 +14,7 @@ export const students = defineLocale({
     bounced: 'メール不達',
     decline: '直近2週間 {{count}}日（ふだんは{{usualCount}}日）',
     search: '名前・生徒番号で検索',
-    sort: { title: '並び順', reading: 'よみ順', grade: '学年順', points: 'ポイント順' },
+    sort: { title: '並び順', reading: '五十音順', grade: '学年順', points: 'ポイント順' },
     filter: {
       title: '絞り込み',
       all: 'すべて',
@@ -26,7 +26,7 @@ export const students = defineLocale({
       all: '休会・退会の生徒は末尾に表示します',
       declining: '直近2週間の出席が、ふだんの半分未満の生徒',
       bounced: 'メールが届かなかった連絡先がある生徒',
-      inactive: '受付と一斉メールの対象外の生徒',
+      inactive: '受付とお知らせメールの対象外の生徒',
     },
     empty: {
       title: '生徒がまだいません',
@@ -38,7 +38,7 @@ export const students = defineLocale({
     expectedDays: {
       title: '通塾曜日',
       startTime: '{{weekday}}曜の開始時刻',
-      hint: '開始時刻を過ぎても入室がないとき、教室にお知らせします。',
+      hint: '開始時刻を過ぎても入室がないとき、教室に通知します。',
     },
   },
   en: {
