@@ -19,8 +19,6 @@ BOOLEANS = dict.fromkeys(TRUE_WORDS.split(), True) | dict.fromkeys(FALSE_WORDS.s
 SUMMARY_LABELS = frozenset({"合計", "小計", "総計", "total", "subtotal"})
 # Values such as grades and reasons repeat from row to row.
 CELL_CACHE_SIZE = 4096
-# An integer in a cell with a number format: 1,001, 1 001 or 1001.0.
-FORMATTED_INTEGER = re.compile(r"([0-9]{1,3}(?:[, ][0-9]{3})+|[0-9]+)(?:\.0+)?")
 SCIENTIFIC_NOTATION = re.compile(r"[+-]?\d([.,]\d+)?[Ee]\+\d+")
 
 
@@ -50,8 +48,7 @@ def parse_student_no(cell: str) -> str:
     student_no = _parse_student_no_text(_reject_summary_label(cell))
     if SCIENTIFIC_NOTATION.fullmatch(student_no):
         raise InvalidRowError(RowErrorCode.SCIENTIFIC_NOTATION)
-    match = FORMATTED_INTEGER.fullmatch(student_no)
-    return match[1].replace(",", "").replace(" ", "") if match else student_no
+    return student_no
 
 
 def parse_name(cell: str) -> str:

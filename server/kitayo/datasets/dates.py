@@ -23,6 +23,8 @@ _TIME = re.compile(
 )
 # 1/5/27, 01.05.2027 and 1月5日 do not say which part is the month, or which year is meant.
 _DATE_WITHOUT_LEADING_YEAR = re.compile(r"\d{1,2}[-/.月]\d{1,2}")
+# Without seconds or ISO 8601's "T", 17:00-18:20 is a lesson's start and end, not a time with a UTC offset.
+_TIME_RANGE = re.compile(r"(?<![T\d:])\d{1,2}(?::\d{1,2}|時\d{0,2}分?) ?(?:AM|PM)? ?-\d\d(?::\d\d)?$")
 _NAMED_OFFSETS = {"Z": UTC, "UTC": UTC, "JST": timezone(timedelta(hours=9))}
 
 
@@ -36,6 +38,8 @@ def parse_date(cell: str, *, min_year: int = MIN_YEAR, default_date: date | None
     """Parse a date with an optional time. With `default_date`, the cell may be a time alone."""
     text = _COMPACT_DATE.sub(r"\1-\2-\3", cell, count=1) if cell[:8].isdigit() else cell
     text = unicodedata.normalize("NFKC", text).upper()
+    if _TIME_RANGE.search(text):
+        raise InvalidRowError(RowErrorCode.INVALID_DATE)
     try:
         if match := _DATE.fullmatch(text):
             day, time_text = _build_date(match, min_year), match["time"]

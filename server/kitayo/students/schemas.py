@@ -1,3 +1,4 @@
+import re
 import unicodedata
 from datetime import datetime
 from enum import StrEnum
@@ -16,10 +17,18 @@ MAX_STUDENT_NO_LENGTH = 50
 MAX_GRADE_LENGTH = 50
 MAX_RELATION_LENGTH = 50
 MAX_NOTES_LENGTH = 2000
+# An integer as a spreadsheet formats it: 1,001, 1 001 or 1001.0.
+FORMATTED_INTEGER = re.compile(r"([0-9]{1,3}(?:[, ][0-9]{3})+|[0-9]+)(?:\.0+)?")
 
 
 def normalize_width(value: object) -> object:
     return unicodedata.normalize("NFKC", value) if isinstance(value, str) else value
+
+
+def remove_number_format(student_no: str) -> str:
+    """The API and the import both apply this, so that an exported number reads back unchanged."""
+    match = FORMATTED_INTEGER.fullmatch(student_no)
+    return match[1].replace(",", "").replace(" ", "") if match else student_no
 
 
 class ExpectedDay(ApiModel):
@@ -39,7 +48,9 @@ Reading = Annotated[
     Text, Field(max_length=MAX_NAME_LENGTH), NormalizedWidth, AfterValidator(convert_to_hiragana)
 ]
 StudentNo = Annotated[
-    Annotated[Text, Field(max_length=MAX_STUDENT_NO_LENGTH)] | None, BlankAsNone, NormalizedWidth
+    Annotated[Text, Field(max_length=MAX_STUDENT_NO_LENGTH), AfterValidator(remove_number_format)] | None,
+    BlankAsNone,
+    NormalizedWidth,
 ]
 Grade = Annotated[Annotated[Text, Field(max_length=MAX_GRADE_LENGTH)] | None, BlankAsNone, NormalizedWidth]
 Notes = Annotated[Text, Field(max_length=MAX_NOTES_LENGTH)]

@@ -26,6 +26,8 @@ from kitayo.datasets.writer import format_cell, unescape_cell
         ("2027/1/5 12:15 am", "2027-01-05T00:15:00"),
         ("2027/1/5 24:00", "2027-01-06T00:00:00"),
         ("2027-01-05T00:00:01.25Z", "2027-01-05T00:00:01.250000+00:00"),
+        ("2027-01-05T09:00-10:00", "2027-01-05T09:00:00-10:00"),
+        ("2027-01-05 09:00:00-10:00", "2027-01-05T09:00:00-10:00"),
         ("2027-01-05 09:00 -0530", "2027-01-05T09:00:00-05:30"),
     ],
 )
@@ -67,6 +69,8 @@ def test_value_spelling_is_read(parse_cell, cell, expected):
         (parse_date, "9999-12-31 23:59", "invalid_date"),
         (parse_date, "2027/1/5 25:00", "invalid_date"),
         (parse_date, "2027/1/5 9:00+99:00", "invalid_date"),
+        (parse_date, "2027/1/5 17:00-18:20", "invalid_date"),
+        (parse_date, "2027年1月5日 9時－10:00", "invalid_date"),
         (parse_date, "46392", "invalid_date"),
         (parse_student_no, "1.00002E+12", "scientific_notation"),
         (parse_student_no, "合計", "summary_row"),

@@ -1,7 +1,14 @@
 import pytest
 
 from kitayo.datasets import bulk
-from tests.datasets.support import export_rows, get_counts, get_row_errors, import_lines
+from tests.datasets.support import (
+    export_file,
+    export_rows,
+    get_counts,
+    get_row_errors,
+    import_file,
+    import_lines,
+)
 from tests.support import create_student, get_student
 
 
@@ -159,6 +166,13 @@ def test_number_without_its_leading_zeros_matches_and_keeps_them(client):
     import_students(client, "studentNo,name,grade", "12,A,小5")
 
     assert export_rows(client, "students", "studentNo", "grade") == [("0012", "小5")]
+
+
+@pytest.mark.parametrize("student_no", ["1,001", "101 205", "3.0"])
+def test_exported_number_that_looks_formatted_matches_its_student(client, student_no):
+    create_student(client, studentNo=student_no)
+
+    assert get_counts(import_file(client, "students", export_file(client, "students"))) == (0, 0, 1)
 
 
 def test_short_number_is_another_student_when_the_file_also_has_the_padded_one(client):
