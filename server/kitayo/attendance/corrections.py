@@ -47,11 +47,11 @@ def change_event_time(
 def delete_event(session: Session, school: School, event_id: UUID, now: datetime) -> tuple[UUID, bool]:
     """Delete the event. Return its student's id, and whether a guardian already has its mail."""
     event = _lock_event(session, school.id, event_id)
-    has_mail_gone = cancel_event_mail(session, school.id, event.id, now)
+    is_mail_dispatched = cancel_event_mail(session, school.id, event.id, now)
     revoke_arrival_points(session, school.id, event.student_id, event.id)
     session.delete(event)
     apply_event_change(session, school.id, event.student_id)
-    return event.student_id, has_mail_gone
+    return event.student_id, is_mail_dispatched
 
 
 def send_correction_mail(session: Session, school: School, event_id: UUID, now: datetime) -> int:

@@ -42,7 +42,7 @@ GUARDIAN_TEXTS = {
 def send_late_mail(
     session: Session, school: School, student_id: UUID, message_id: UUID, now: datetime
 ) -> None:
-    """Tell the guardians that no arrival is recorded. At most one such mail goes out per student and day."""
+    """Tell the guardians that no arrival is recorded. At most one is queued per student and day."""
     # The lock keeps a concurrent check-in from making the mail untrue.
     get_student(session, school.id, student_id, lock=True)
     today = get_attendance_date(now, school.zone)

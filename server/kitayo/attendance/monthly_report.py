@@ -9,8 +9,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import Session
 
 from kitayo.attendance.visits import Visit, read_visits
-from kitayo.core.language import Language
-from kitayo.mail.texts import TEXTS
+from kitayo.core.language import WEEKDAY_NAMES, Language
 from kitayo.schools.models import School
 from kitayo.students.roster import read_roster
 
@@ -33,7 +32,7 @@ def generate_report_rows(
     language = school.language
     _, day_count = calendar.monthrange(first_date.year, first_date.month)
     dates = [first_date.replace(day=day) for day in range(1, day_count + 1)]
-    day_headers = [f"{day.month}/{day.day} ({TEXTS[language].weekdays[day.weekday()]})" for day in dates]
+    day_headers = [f"{day.month}/{day.day} ({WEEKDAY_NAMES[language][day.weekday()]})" for day in dates]
     yield [*STUDENT_HEADERS[language], *day_headers, *TOTAL_HEADERS[language]]
 
     visits_by_student_id = read_visits(session, school, dates[0], dates[-1])

@@ -71,9 +71,9 @@ def delete_event(
     event_id: UUID, school: CurrentSchool, session: DatabaseSession, now: CurrentTime
 ) -> EventDeletion:
     """Delete a wrong event with its automatic points, and cancel its unsent mail."""
-    student_id, has_mail_gone = corrections.delete_event(session, school, event_id, now)
+    student_id, is_mail_dispatched = corrections.delete_event(session, school, event_id, now)
     return EventDeletion(
-        student=get_roster_entry(session, school, student_id, now), has_mail_gone=has_mail_gone
+        student=get_roster_entry(session, school, student_id, now), is_mail_dispatched=is_mail_dispatched
     )
 
 

@@ -44,7 +44,7 @@ class EventPage(Page[EventResponse]):
 
 class EventDeletion(ApiModel):
     student: StudentResponse
-    has_mail_gone: bool = Field(
+    is_mail_dispatched: bool = Field(
         description="A guardian already has the event's mail: offer a correction mail."
     )
 

@@ -12,7 +12,7 @@ from kitayo.core.rate_limit import RateLimit
 from kitayo.core.settings import AccountSettings
 
 SIGN_IN_LIMIT = RateLimit("sign-in", max_attempts=10, window=timedelta(minutes=15))
-# Separate from SIGN_IN_LIMIT, so that a stranger's failed sign-ins cannot block a signed-in device.
+# Separate from SIGN_IN_LIMIT, so that anonymous failed sign-ins cannot block a signed-in device.
 PASSWORD_CHECK_LIMIT = RateLimit("password", max_attempts=10, window=timedelta(minutes=15))
 
 

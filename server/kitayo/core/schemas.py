@@ -51,9 +51,9 @@ class Page(ApiModel, Generic[ItemT]):
     next_cursor: str | None = Field(description="Pass as `cursor` for the next page; null on the last page.")
 
 
-def check_year(value: DateT) -> DateT:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise create_validation_error(ErrorCode.OUT_OF_RANGE, f"Year must be from {MIN_YEAR} to {MAX_YEAR}.")
+def check_year(value: DateT, min_year: int = MIN_YEAR) -> DateT:
+    if not min_year <= value.year <= MAX_YEAR:
+        raise create_validation_error(ErrorCode.OUT_OF_RANGE, f"Year must be from {min_year} to {MAX_YEAR}.")
     return value
 
 

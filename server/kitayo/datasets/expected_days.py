@@ -4,13 +4,12 @@ import re
 import unicodedata
 from collections.abc import Mapping
 
+from kitayo.core.language import WEEKDAY_NAMES, Language
 from kitayo.datasets.row_errors import InvalidRowError, RowErrorCode
 
-ENGLISH_WEEKDAYS = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
-JAPANESE_WEEKDAYS = "月火水木金土日"
 ISO_WEEKDAYS = {
     name.lower(): str(weekday)
-    for names in (ENGLISH_WEEKDAYS, JAPANESE_WEEKDAYS)
+    for names in WEEKDAY_NAMES.values()
     for weekday, name in enumerate(names, start=1)
 }
 
@@ -24,7 +23,7 @@ _TOKEN = re.compile(
 
 def format_expected_days(start_times: Mapping[str, str]) -> str:
     return " / ".join(
-        f"{ENGLISH_WEEKDAYS[int(weekday) - 1]} {start_time}"
+        f"{WEEKDAY_NAMES[Language.ENGLISH][int(weekday) - 1]} {start_time}"
         for weekday, start_time in sorted(start_times.items())
     )
 

@@ -112,7 +112,9 @@ class GuardianImporter:
         for row in rows:
             first_row = distinct_rows.setdefault(_get_identity(row), row)
             if row.notify != first_row.notify:
-                self._reject(row, InvalidRowError(RowErrorCode.CONFLICTING_VALUE, CsvField.NOTIFY), changes)
+                self._reject_row(
+                    row, InvalidRowError(RowErrorCode.CONFLICTING_VALUE, CsvField.NOTIFY), changes
+                )
             elif row is not first_row:
                 changes.unchanged_count += 1
         return list(distinct_rows.values())
@@ -132,7 +134,7 @@ class GuardianImporter:
                     unmatched_rows.append(row)
                 elif candidate_counts[key] > 1 and get_key is not _get_identity:
                     error = InvalidRowError(RowErrorCode.AMBIGUOUS_GUARDIAN, CsvField.GUARDIAN_NAME)
-                    self._reject(row, error, changes)
+                    self._reject_row(row, error, changes)
                 else:
                     matched_ids.add(candidates[key].id)
                     self._update_guardian(candidates.pop(key), row, changes)
@@ -156,6 +158,6 @@ class GuardianImporter:
         else:
             changes.updated.append(updated)
 
-    def _reject(self, row: GuardianRow, error: InvalidRowError, changes: GuardianChanges) -> None:
+    def _reject_row(self, row: GuardianRow, error: InvalidRowError, changes: GuardianChanges) -> None:
         self._job.report.add_error(row.number, error)
         changes.rejected_rows.add(row.number)

@@ -68,7 +68,7 @@ class RosterMatcher:
                 if stored is None:
                     yield MatchedRows(rows, student_no, None)
                 else:
-                    self._claim(stored)
+                    self._mark_matched(stored)
                     yield MatchedRows(rows, stored.student_no or student_no, stored.id)
             except InvalidRowError as error:
                 for row in rows:
@@ -112,7 +112,7 @@ class RosterMatcher:
             raise InvalidRowError(RowErrorCode.AMBIGUOUS_STUDENT, CsvField.NAME)
         return unnumbered_namesake
 
-    def _claim(self, stored: IndexedStudent) -> None:
+    def _mark_matched(self, stored: IndexedStudent) -> None:
         if stored.id in self._matched_ids:
             raise InvalidRowError(RowErrorCode.AMBIGUOUS_STUDENT, CsvField.NAME)
         self._matched_ids.add(stored.id)

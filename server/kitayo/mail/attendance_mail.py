@@ -28,7 +28,7 @@ from kitayo.students.models import Guardian, Student
 
 IS_ATTENDANCE_MAIL = Message.kind.in_(ATTENDANCE_KINDS)
 # A delivery that a worker has claimed can no longer be stopped.
-HAS_GONE = (Delivery.status == DeliveryStatus.SENT) | Delivery.claimed_until.is_not(None)
+IS_DISPATCHED = (Delivery.status == DeliveryStatus.SENT) | Delivery.claimed_until.is_not(None)
 
 
 def enqueue_attendance_mail(
@@ -74,7 +74,7 @@ def get_notified_guardian_ids(session: Session, school_id: UUID, event_id: UUID)
     """Return the guardians whose mail about the event the relay has accepted."""
     return {
         guardian_id
-        for delivery, _ in _list_gone_deliveries(session, school_id, event_id)
+        for delivery, _ in _list_dispatched_deliveries(session, school_id, event_id)
         if delivery.status == DeliveryStatus.SENT
         for guardian_id in delivery.guardian_ids
     }
@@ -90,7 +90,7 @@ def cancel_event_mail(session: Session, school_id: UUID, event_id: UUID, now: da
     if not message_ids:
         return False
     cancel_messages(session, school_id, message_ids, DeliveryCause.EVENT_CORRECTED, now)
-    return bool(_list_gone_deliveries(session, school_id, event_id))
+    return bool(_list_dispatched_deliveries(session, school_id, event_id))
 
 
 def enqueue_correction_mail(session: Session, school: School, event_id: UUID, now: datetime) -> int:
@@ -98,10 +98,10 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
 
     The event need not exist any more. A repeated call queues nothing and returns 0.
     """
-    gone_deliveries = _list_gone_deliveries(session, school.id, event_id)
-    if not gone_deliveries:
+    dispatched_deliveries = _list_dispatched_deliveries(session, school.id, event_id)
+    if not dispatched_deliveries:
         return 0
-    latest_delivery, message = gone_deliveries[-1]
+    latest_delivery, message = dispatched_deliveries[-1]
     session.execute(select(Message.id).where(Message.id == message.id).with_for_update(key_share=True))
     earlier_correction = (
         select(Delivery.id)
@@ -115,7 +115,9 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
     )
     if session.scalar(select(earlier_correction.exists())):
         return 0
-    guardian_ids = {guardian_id for delivery, _ in gone_deliveries for guardian_id in delivery.guardian_ids}
+    guardian_ids = {
+        guardian_id for delivery, _ in dispatched_deliveries for guardian_id in delivery.guardian_ids
+    }
     recipients = select_recipients(session, school.id, is_any_of(Guardian.id, guardian_ids)).recipients
     if recipients:
         texts = TEXTS[school.language]
@@ -133,13 +135,15 @@ def enqueue_correction_mail(session: Session, school: School, event_id: UUID, no
     return len(recipients)
 
 
-def _list_gone_deliveries(
+def _list_dispatched_deliveries(
     session: Session, school_id: UUID, event_id: UUID
 ) -> list[tuple[Delivery, Message]]:
     rows = session.execute(
         select(Delivery, Message)
         .join(Message)
-        .where(Message.school_id == school_id, Message.event_id == event_id, IS_ATTENDANCE_MAIL, HAS_GONE)
+        .where(
+            Message.school_id == school_id, Message.event_id == event_id, IS_ATTENDANCE_MAIL, IS_DISPATCHED
+        )
         .order_by(Message.created_at)
     )
     return [(delivery, message) for delivery, message in rows]

@@ -42,7 +42,9 @@ def parse_bounce_report(content: bytes) -> BounceReport | None:
         recipients = [recipient for block in blocks if (recipient := _parse_status_block(block, explanation))]
     else:
         addresses = _find_addresses_without_status_part(message, explanation)
-        recipients = [FailedRecipient(address, None, _shorten(explanation)) for address in addresses]
+        recipients = [
+            FailedRecipient(address, None, _truncate_diagnostic(explanation)) for address in addresses
+        ]
     return BounceReport(recipients, _find_original_message_id(parts)) if recipients else None
 
 
@@ -56,7 +58,7 @@ def _parse_status_block(block: Message, explanation: str) -> FailedRecipient | N
         return None
     status = ENHANCED_STATUS.search(_get_header(block, "Status"))
     diagnostic = _get_header(block, "Diagnostic-Code") or explanation
-    return FailedRecipient(addresses[0], status[0] if status else None, _shorten(diagnostic))
+    return FailedRecipient(addresses[0], status[0] if status else None, _truncate_diagnostic(diagnostic))
 
 
 def _find_addresses_without_status_part(message: Message, explanation: str) -> list[str]:
@@ -100,5 +102,5 @@ def _read_text(part: Message) -> str:
     return payload.decode("ascii", errors="ignore") if isinstance(payload, bytes) else ""
 
 
-def _shorten(text: str) -> str:
+def _truncate_diagnostic(text: str) -> str:
     return " ".join(text.replace("\x00", "").split())[:MAX_DIAGNOSTIC_LENGTH]

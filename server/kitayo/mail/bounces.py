@@ -28,7 +28,7 @@ def apply_bounce_report(session: Session, report: BounceReport, received_at: dat
         if delivery is None or delivery.status != DeliveryStatus.SENT:
             continue
         delivery.status = DeliveryStatus.BOUNCED
-        delivery.cause = _classify(recipient)
+        delivery.cause = _classify_bounce(recipient)
         delivery.error = recipient.diagnostic or recipient.status
         delivery.updated_at = now
         set_bounce_marker(session, delivery, now)
@@ -57,7 +57,7 @@ def _match_by_address(session: Session, address: str, received_at: datetime) -> 
     return next((row.id for row in rows if row.status == DeliveryStatus.SENT), None)
 
 
-def _classify(recipient: FailedRecipient) -> DeliveryCause:
+def _classify_bounce(recipient: FailedRecipient) -> DeliveryCause:
     status = recipient.status or ""
     if is_unknown_recipient(recipient.status, recipient.diagnostic):
         return DeliveryCause.UNKNOWN_RECIPIENT

@@ -93,15 +93,15 @@ class Claim:
 
 
 def claim_next_delivery(session: Session, lowest_priority: Priority, now: datetime) -> Claim | None:
-    """Claim the most urgent delivery, cancelling on the way those that no guardian should get any more."""
+    """Claim the most urgent delivery, first cancelling those that have no eligible guardian."""
     parameters = {"lowest_priority": lowest_priority.value, "deadline": now + CLAIM_DURATION}
     while rows := session.execute(CLAIM_STATEMENT, parameters).all():
         delivery = rows[0]
         eligible_rows = [row for row in rows if row.notify or delivery.kind not in ATTENDANCE_KINDS]
         if delivery.guardian_ids and delivery.guardian_email is None:
-            _cancel(session, delivery, DeliveryCause.GUARDIAN_REMOVED, now)
+            _cancel_delivery(session, delivery, DeliveryCause.GUARDIAN_REMOVED, now)
         elif not eligible_rows:
-            _cancel(session, delivery, DeliveryCause.OPTED_OUT, now)
+            _cancel_delivery(session, delivery, DeliveryCause.OPTED_OUT, now)
         else:
             return _build_claim(_choose_guardian(eligible_rows), now)
     return None
@@ -157,7 +157,7 @@ def _build_claim(row: ClaimRow, now: datetime) -> Claim:
     )
 
 
-def _cancel(session: Session, delivery: ClaimRow, cause: DeliveryCause, now: datetime) -> None:
+def _cancel_delivery(session: Session, delivery: ClaimRow, cause: DeliveryCause, now: datetime) -> None:
     session.connection().execute(
         update(Delivery)
         .where(Delivery.id == delivery.id)

@@ -25,15 +25,17 @@ def retry_delivery(session: Session, school_id: UUID, delivery_id: UUID, now: da
         select(exists().where(Delivery.school_id == school_id, Delivery.id == delivery_id))
     ):
         raise NotFoundError(f"Delivery {delivery_id} does not exist.")
-    return _requeue(session, school_id, (Delivery.id == delivery_id) & IS_RETRYABLE, now)
+    return _requeue_deliveries(session, school_id, (Delivery.id == delivery_id) & IS_RETRYABLE, now)
 
 
 def retry_message(session: Session, message: Message, now: datetime) -> int:
-    return _requeue(session, message.school_id, (Delivery.message_id == message.id) & IS_RETRYABLE, now)
+    return _requeue_deliveries(
+        session, message.school_id, (Delivery.message_id == message.id) & IS_RETRYABLE, now
+    )
 
 
 def retry_failed_deliveries(session: Session, school_id: UUID, now: datetime) -> int:
-    return _requeue(session, school_id, Delivery.status == DeliveryStatus.FAILED, now)
+    return _requeue_deliveries(session, school_id, Delivery.status == DeliveryStatus.FAILED, now)
 
 
 def cancel_messages(
@@ -81,7 +83,9 @@ def cancel_ineligible_deliveries(session: Session, school_id: UUID, now: datetim
             publish_change(session, school_id, "messages")
 
 
-def _requeue(session: Session, school_id: UUID, condition: ColumnElement[bool], now: datetime) -> int:
+def _requeue_deliveries(
+    session: Session, school_id: UUID, condition: ColumnElement[bool], now: datetime
+) -> int:
     """Queue the matching deliveries with a new round of automatic retries, and return their count."""
     requeued_ids = session.scalars(
         update(Delivery)

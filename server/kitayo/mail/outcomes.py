@@ -1,4 +1,4 @@
-"""Records what became of a claimed delivery."""
+"""Records the result of a delivery attempt."""
 
 from datetime import datetime, timedelta
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
 
-from kitayo.core.language import Language
+from kitayo.core.language import WEEKDAY_NAMES, Language
 from kitayo.schools.models import School
 
 
@@ -16,7 +16,6 @@ class MailText(NamedTuple):
 @dataclass(frozen=True, kw_only=True)
 class Texts:
     list_separator: str
-    weekdays: tuple[str, ...]
     time_format: str
     # These use the placeholders of templates.
     arrival: MailText
@@ -32,7 +31,6 @@ class Texts:
 TEXTS = {
     Language.JAPANESE: Texts(
         list_separator="・",
-        weekdays=tuple("月火水木金土日"),
         time_format="{time.month}月{time.day}日（{weekday}）{time:%H:%M}",
         arrival=MailText("{student}さんが入室しました", "{student}さんが {time} に{school}へ入室しました。"),
         departure=MailText(
@@ -65,7 +63,6 @@ TEXTS = {
     ),
     Language.ENGLISH: Texts(
         list_separator=", ",
-        weekdays=("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"),
         time_format="{weekday}, {time:%b} {time.day}, {time:%H:%M}",
         arrival=MailText("{student} has arrived", "{student} arrived at {school} on {time}."),
         departure=MailText("{student} has left", "{student} left {school} on {time}."),
@@ -99,9 +96,9 @@ TEXTS = {
 
 def format_time(school: School, time: datetime) -> str:
     """Return the date and time as {time} shows it, in the school's language and time zone."""
-    texts = TEXTS[school.language]
     local_time = time.astimezone(school.zone)
-    return texts.time_format.format(time=local_time, weekday=texts.weekdays[local_time.weekday()])
+    weekday = WEEKDAY_NAMES[school.language][local_time.weekday()]
+    return TEXTS[school.language].time_format.format(time=local_time, weekday=weekday)
 
 
 def get_sender_name(school: School) -> str:

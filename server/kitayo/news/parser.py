@@ -9,13 +9,12 @@ import feedparser
 from pydantic import HttpUrl, ValidationError
 
 from kitayo.core.feeds import FeedError
+from kitayo.core.schemas import MAX_YEAR, MIN_YEAR
 from kitayo.news.schemas import NewsItem
 
 MAX_ITEM_COUNT = 50
 MAX_TITLE_LENGTH = 300
 
-_EARLIEST_YEAR = 1990
-_LATEST_YEAR = 2200
 _SHIFT_JIS_DECLARATION = re.compile(rb"""\A(<\?xml[^>]*encoding=["'])shift[_-]jis""", re.IGNORECASE)
 _HTML_TAG = re.compile(r"<[^<>]*>")
 
@@ -65,7 +64,7 @@ def _extract_url(entry: feedparser.FeedParserDict) -> HttpUrl | None:
 def _extract_date(entry: feedparser.FeedParserDict) -> datetime | None:
     # feedparser stores RSS 1.0's dc:date as `updated`.
     parsed = entry.get("published_parsed") or dict(entry).get("updated_parsed")
-    if parsed is None or not _EARLIEST_YEAR <= parsed.tm_year <= _LATEST_YEAR:
+    if parsed is None or not MIN_YEAR <= parsed.tm_year <= MAX_YEAR:
         return None
     year, month, day, hour, minute, second = parsed[:6]
     return datetime(year, month, day, hour, minute, second, tzinfo=UTC)

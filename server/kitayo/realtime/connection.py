@@ -66,7 +66,7 @@ class RealtimeConnection:
     async def _run_session(self, hub: RealtimeHub) -> None:
         frame = await self._receive_frame(AUTHENTICATION_TIMEOUT_SECONDS)
         token = AuthenticateFrame.model_validate_json(frame).token
-        school_id = await self._authenticate(token)
+        school_id = await self._authenticate_school(token)
         # The client refetches on ready, so the subscription must exist by then.
         with hub.subscribe(school_id) as subscriber:
             await self._websocket.send_json({"type": "ready"})
@@ -78,9 +78,9 @@ class RealtimeConnection:
     async def _answer_frames(self, school_id: UUID, token: str) -> None:
         while True:
             frame = SESSION_FRAME_ADAPTER.validate_json(await self._receive_frame(IDLE_TIMEOUT_SECONDS))
-            await self._authenticate(token)
+            await self._authenticate_school(token)
             if isinstance(frame, AcknowledgeFrame):
-                await self._acknowledge(school_id, frame)
+                await self._acknowledge_alert(school_id, frame)
             else:
                 await self._websocket.send_json({"type": "pong"})
 
@@ -107,7 +107,7 @@ class RealtimeConnection:
             raise WebSocketDisconnect(message["code"])
         return message.get("text") or message.get("bytes") or ""
 
-    async def _authenticate(self, token: str) -> UUID:
+    async def _authenticate_school(self, token: str) -> UUID:
         """Return the id of the token's school."""
         now = self._clock.now()
         return await self._run_transaction(
@@ -118,7 +118,7 @@ class RealtimeConnection:
         alerts = await self._run_transaction(lambda session: list_pending_alerts(session, school_id))
         return [AlertResponse.model_validate(alert) for alert in alerts]
 
-    async def _acknowledge(self, school_id: UUID, frame: AcknowledgeFrame) -> None:
+    async def _acknowledge_alert(self, school_id: UUID, frame: AcknowledgeFrame) -> None:
         now = self._clock.now()
         await self._run_transaction(
             lambda session: acknowledge_alert(session, school_id, frame.id, frame.count, now)

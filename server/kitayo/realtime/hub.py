@@ -34,7 +34,7 @@ class Subscriber:
         self._is_pending.set()
 
     async def take_pending(self) -> tuple[Changes, bool]:
-        """Wait for news, then return the changes and whether the alerts need to be read."""
+        """Wait for a notification, then return the changes and whether the alerts need to be read."""
         await self._is_pending.wait()
         self._is_pending.clear()
         pending = self._changes, self._has_alerts

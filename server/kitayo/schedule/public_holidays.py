@@ -5,7 +5,8 @@ from functools import cache
 
 from holidays import country_holidays
 
-from kitayo.schedule.schemas import Holiday, HolidayName
+from kitayo.core.language import LocalizedName
+from kitayo.schedule.schemas import Holiday
 
 
 @cache
@@ -13,7 +14,7 @@ def _list_year_holidays(year: int) -> tuple[Holiday, ...]:
     japanese_names = country_holidays("JP", years=year, language="ja")
     english_names = country_holidays("JP", years=year, language="en_US")
     return tuple(
-        Holiday(date=day, name=HolidayName(ja=name, en=english_names[day]))
+        Holiday(date=day, name=LocalizedName(ja=name, en=english_names[day]))
         for day, name in sorted(japanese_names.items())
     )
 

@@ -1,30 +1,24 @@
 from datetime import date, datetime
 from enum import StrEnum
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from kitayo.core.errors import ErrorCode, create_validation_error
-from kitayo.core.schemas import MAX_YEAR, OMITTED, ApiModel, DateT, ItemList, Text
+from kitayo.core.language import LocalizedName
+from kitayo.core.schemas import OMITTED, ApiModel, ItemList, Text, check_year
 from kitayo.schedule.models import MAX_CATEGORY_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH
 from kitayo.schedule.times import MIN_SCHEDULE_YEAR
 
-
-def check_schedule_year(value: DateT) -> DateT:
-    if not MIN_SCHEDULE_YEAR <= value.year <= MAX_YEAR:
-        message = f"Year must be from {MIN_SCHEDULE_YEAR} to {MAX_YEAR}."
-        raise create_validation_error(ErrorCode.OUT_OF_RANGE, message)
-    return value
-
-
+ScheduleYear = AfterValidator(partial(check_year, min_year=MIN_SCHEDULE_YEAR))
 Title = Annotated[Text, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
 Category = Annotated[Text, Field(max_length=MAX_CATEGORY_LENGTH)]
 Notes = Annotated[Text, Field(max_length=MAX_NOTES_LENGTH)]
-ScheduleDate = Annotated[date, AfterValidator(check_schedule_year)]
+ScheduleDate = Annotated[date, ScheduleYear]
 ScheduleTime = Annotated[
     datetime,
-    AfterValidator(check_schedule_year),
+    ScheduleYear,
     Field(description="School time unless it has an offset. An all-day item uses only the date as written."),
 ]
 
@@ -76,14 +70,9 @@ class ScheduleItemResponse(ApiModel):
     series_index: int = Field(description="Position in the series, from 0.")
 
 
-class HolidayName(ApiModel):
-    ja: str
-    en: str
-
-
 class Holiday(ApiModel):
     date: date
-    name: HolidayName
+    name: LocalizedName
 
 
 class ScheduleResponse(ItemList[ScheduleItemResponse]):

@@ -9,11 +9,7 @@ from importlib.resources import files
 from pydantic import BaseModel, TypeAdapter
 
 from kitayo.core.errors import ErrorCode, InvalidInputError
-
-
-class LocalizedName(BaseModel, frozen=True):
-    ja: str
-    en: str
+from kitayo.core.language import LocalizedName
 
 
 class ForecastArea(BaseModel, frozen=True):

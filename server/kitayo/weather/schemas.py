@@ -2,8 +2,8 @@ import datetime as dt
 
 from pydantic import Field
 
+from kitayo.core.language import LocalizedName
 from kitayo.core.schemas import ApiModel, ItemList
-from kitayo.schools.prefectures import LocalizedName
 
 
 class ForecastDay(ApiModel):

@@ -136,7 +136,7 @@ def test_deleted_departure_restores_presence(client, student):
 def test_deleted_event_cancels_unsent_mail(client, student, session):
     result = delete_event(client, record_event(client, student))
 
-    assert result["hasMailGone"] is False
+    assert result["isMailDispatched"] is False
     assert [delivery.status for delivery in list_deliveries(session)] == ["cancelled"]
 
 
@@ -154,7 +154,7 @@ def test_resend_does_not_restore_deleted_event(client, student):
 
 
 def test_deletion_reports_sent_mail_without_sending_correction(client, mailed_event, session):
-    assert delete_event(client, mailed_event)["hasMailGone"] is True
+    assert delete_event(client, mailed_event)["isMailDispatched"] is True
     assert list_deliveries(session, MessageKind.CORRECTION) == []
 
 

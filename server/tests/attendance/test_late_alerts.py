@@ -109,7 +109,13 @@ def test_late_mail_goes_to_guardians_once_a_day(client, student, run_job, sessio
     assert [post_late_mail(client, student).status_code for _ in range(2)] == [204, 204]
 
     [delivery] = list_deliveries(session, MessageKind.BROADCAST)
-    assert (delivery.email, "17:00" in delivery.body) == ("mother@example.com", True)
+    assert delivery.email == "mother@example.com"
+    assert "17:00" in delivery.body
+
+
+def test_today_shows_when_guardians_were_mailed(client, student):
+    post_late_mail(client, student)
+
     assert get_today(client)["expected"][0]["guardiansMailedAt"] == "2027-01-18T08:15:00Z"
 
 

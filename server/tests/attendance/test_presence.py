@@ -15,26 +15,26 @@ def student(client):
     return create_student(client, emails=["mother@example.com"])
 
 
-def tap(client, student, clock):
+def post_offered_event(client, student, clock):
     """Post the event type that the kiosk offers for the student's presence, and return it."""
     event_type = "leave" if get_student(client, student)["presence"] == "in" else "arrive"
     return record_event(client, student, event_type, clock.now())["type"]
 
 
 def test_tap_two_days_after_missed_check_out_is_arrival(client, student, clock, session):
-    tap(client, student, clock)
+    post_offered_event(client, student, clock)
     clock.advance(days=2)
 
-    assert tap(client, student, clock) == "arrive"
+    assert post_offered_event(client, student, clock) == "arrive"
     assert list_deliveries(session, MessageKind.DEPARTURE) == []
 
 
 def test_tap_after_midnight_ends_the_evening_visit(client, student, clock):
     clock.set_time(parse_jst("2027-01-18 21:00"))
-    tap(client, student, clock)
+    post_offered_event(client, student, clock)
     clock.set_time(parse_jst("2027-01-19 00:10"))
 
-    assert tap(client, student, clock) == "leave"
+    assert post_offered_event(client, student, clock) == "leave"
 
 
 @pytest.mark.parametrize(("time", "expected"), [("2027-01-19 03:59:59", "in"), ("2027-01-19 04:00", "out")])

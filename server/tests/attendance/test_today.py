@@ -80,10 +80,13 @@ def test_absent_student_who_arrives_is_present(client):
 
 
 def test_yesterday_visit_without_departure_is_missed_check_out(client, clock):
-    forgetful, careful = create_student(client, "山田 太郎"), create_student(client, "佐藤 花子")
-    record_event(client, forgetful)
-    record_event(client, careful)
-    record_event(client, careful, "leave", parse_jst("2027-01-19 00:10"))
+    without_departure, with_departure = (
+        create_student(client, "山田 太郎"),
+        create_student(client, "佐藤 花子"),
+    )
+    record_event(client, without_departure)
+    record_event(client, with_departure)
+    record_event(client, with_departure, "leave", parse_jst("2027-01-19 00:10"))
     clock.advance(days=1)
 
     today = get_today(client)

@@ -7,7 +7,7 @@ from tests.feed_server import run_feed_server
 from tests.support import WAIT_TIMEOUT_SECONDS
 
 
-def download(url, timeout_seconds=WAIT_TIMEOUT_SECONDS):
+def download_feed(url, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     return asyncio.run(HttpFeedClient(timeout_seconds).download(url))
 
 
@@ -23,26 +23,26 @@ def refresh_concurrently(refresher, url, count):
 
 def test_body_at_the_size_limit_is_downloaded(feed_server):
     feed_server.body = b"x" * MAX_FEED_BYTES
-    assert download(feed_server.url) == feed_server.body
+    assert download_feed(feed_server.url) == feed_server.body
 
 
 def test_body_over_the_size_limit_is_refused(feed_server):
     feed_server.body = b"x" * (MAX_FEED_BYTES + 1)
     with pytest.raises(FeedError, match="MAX_FEED_BYTES"):
-        download(feed_server.url)
+        download_feed(feed_server.url)
 
 
 def test_timeout_covers_a_body_that_keeps_arriving(feed_server):
     feed_server.body_released.clear()
     with pytest.raises(FeedError, match="timeout_seconds"):
-        download(feed_server.url, timeout_seconds=0.5)
+        download_feed(feed_server.url, timeout_seconds=0.5)
 
 
 def test_stopped_server_is_a_feed_error():
     with run_feed_server() as server:
         url = server.url
     with pytest.raises(FeedError, match="ConnectError"):
-        download(url)
+        download_feed(url)
 
 
 def test_concurrent_refreshes_share_one_download(feed_server, clock):

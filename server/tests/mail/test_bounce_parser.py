@@ -70,7 +70,7 @@ def test_forwarded_report_is_not_bounce():
     assert parse_bounce_report(header + b"Content-Type: message/rfc822\n\n" + REPORT + b"\n--F--\n") is None
 
 
-@settings(derandomize=True, deadline=None, max_examples=300)
+@settings(max_examples=300)
 @given(start=st.integers(0, len(REPORT)), length=st.integers(0, 60), insertion=st.binary(max_size=20))
 def test_corrupted_report_yields_only_storable_text(start, length, insertion):
     report = parse_bounce_report(REPORT[:start] + insertion + REPORT[start + length :])

@@ -20,7 +20,7 @@ def students(client):
     ]
 
 
-def preview(client, **fields):
+def preview_message(client, **fields):
     return read_json(client.post("/messages/preview", json={"audience": ALL} | fields))
 
 
@@ -120,7 +120,7 @@ def test_resent_message_is_created_once(client, students):
 def test_preview_of_empty_draft_counts_recipients_and_students_without_address(client, students):
     student = create_student(client, "上田 湊")
 
-    result = preview(client)
+    result = preview_message(client)
 
     assert (result["recipientCount"], result["studentCount"]) == (3, 3)
     assert result["studentsWithoutAddress"] == [{"id": student["id"], "name": "上田 湊"}]
@@ -128,7 +128,7 @@ def test_preview_of_empty_draft_counts_recipients_and_students_without_address(c
 
 def test_preview_sample_equals_sent_mail(client, students, sink, run_worker):
     draft = {"subject": "{school}より", "body": "{student} {points} {time}"}
-    sample = preview(client, **draft)["sample"]
+    sample = preview_message(client, **draft)["sample"]
     send_message(client, **draft)
     run_worker()
 
@@ -137,7 +137,9 @@ def test_preview_sample_equals_sent_mail(client, students, sink, run_worker):
 
 
 def test_preview_reports_mistyped_placeholder(client):
-    assert preview(client, subject="{studnet}", body="{school}")["unknownPlaceholders"] == ["{studnet}"]
+    assert preview_message(client, subject="{studnet}", body="{school}")["unknownPlaceholders"] == [
+        "{studnet}"
+    ]
 
 
 def test_test_mail_reaches_one_guardian(client, students, sink, run_worker):

@@ -95,7 +95,7 @@ def test_retry_of_sent_delivery_changes_nothing(client, mixed_message):
     assert read_json(client.post(f"/deliveries/{delivery['id']}/retry")) == {"retriedCount": 0}
 
 
-def test_deleting_message_cancels_unsent_deliveries_for_good(client, mixed_message, clock, run_worker):
+def test_deleting_message_cancels_unsent_deliveries_permanently(client, mixed_message, clock, run_worker):
     assert client.delete(f"/messages/{mixed_message['id']}").status_code == 204
     client.post(f"/messages/{mixed_message['id']}/retry")
     clock.advance(hours=1)

@@ -62,9 +62,9 @@ export function CorrectEventSheet({ student, event, onClose }: CorrectEventSheet
     if (deletion.status === 'refused') return showSubmitToast(deletion);
 
     // Without a response the outcome is unknown. The server sends no correction for mail that did not go.
-    const hasMailGone = deletion.status === 'saved' ? deletion.data?.hasMailGone : undefined;
-    const mayHaveGone = hasMailGone ?? event.mailStatus !== null;
-    if (mayHaveGone && (await offerCorrectionMail(hasMailGone === true))) {
+    const isMailDispatched = deletion.status === 'saved' ? deletion.data?.isMailDispatched : undefined;
+    const mayBeDispatched = isMailDispatched ?? event.mailStatus !== null;
+    if (mayBeDispatched && (await offerCorrectionMail(isMailDispatched === true))) {
       const result = await submit(buildCorrectionMailRequest(student, event.id));
       const isQueued = result.status === 'saved' && result.data?.recipientCount !== 0;
       showSubmitToast(result, t(isQueued ? 'correctionMail.queued' : 'remove.done'));
