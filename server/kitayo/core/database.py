@@ -31,6 +31,13 @@ SessionFactory = sessionmaker[Session]
 POOL_SIZE = 10
 POOL_OVERFLOW = 30
 CONNECT_TIMEOUT_SECONDS = 5
+# TCP keepalives detect a peer that vanished without a FIN in 30 seconds instead of the usual two hours. On
+# the client that unblocks a waiting thread, and on the server it releases the vanished process's row locks.
+KEEPALIVE_SETTINGS = {"keepalives_idle": 15, "keepalives_interval": 5, "keepalives_count": 3}
+CONNECTION_PARAMETERS = {"connect_timeout": CONNECT_TIMEOUT_SECONDS, **KEEPALIVE_SETTINGS}
+SERVER_OPTIONS = " ".join(
+    ["-c timezone=UTC -c jit=off", *(f"-c tcp_{name}={value}" for name, value in KEEPALIVE_SETTINGS.items())]
+)
 
 
 class Base(DeclarativeBase):
@@ -64,11 +71,18 @@ def create_database_engine(database_url: str, *, pre_ping: bool = True, server_o
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=pre_ping,
         hide_parameters=True,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c timezone=UTC -c jit=off {server_options}",
-        },
+        connect_args={**CONNECTION_PARAMETERS, "options": f"{SERVER_OPTIONS} {server_options}"},
     )
+
+
+def connect_without_pool(database_url: str) -> psycopg.Connection[Any]:
+    """Open an autocommit connection to the database that the engine would use.
+
+    SQLAlchemy parses the URL here too, because libpq reads a password that contains / differently.
+    """
+    url = make_url(database_url)
+    parameters = url.translate_connect_args(username="user", database="dbname")
+    return psycopg.connect(autocommit=True, **{**parameters, **url.query, **CONNECTION_PARAMETERS})
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

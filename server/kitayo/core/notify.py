@@ -8,12 +8,11 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-import psycopg
 from psycopg import sql
 from sqlalchemy import ARRAY, Text, bindparam, event, func, select
 from sqlalchemy.orm import Session, SessionTransaction
 
-from kitayo.core.database import CONNECT_TIMEOUT_SECONDS
+from kitayo.core.database import connect_without_pool
 
 logger = logging.getLogger(__name__)
 
@@ -109,15 +108,7 @@ class NotificationListener:
                 self._stop_requested.wait(RECONNECT_DELAY_SECONDS)
 
     def _listen(self) -> None:
-        # TCP keepalives detect a connection that was dropped without a FIN.
-        with psycopg.connect(
-            self._database_url,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=15,
-            keepalives_interval=5,
-            keepalives_count=3,
-        ) as connection:
+        with connect_without_pool(self._database_url) as connection:
             for subscription in self._subscriptions:
                 connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(subscription.channel)))
             for subscription in self._subscriptions:

@@ -2,7 +2,7 @@ import json
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from kitayo.core.notify import CHANGE_CHANNEL, NotificationListener, publish_change
 from kitayo.mail.models import BounceCursor
@@ -66,3 +66,13 @@ def test_listener_reconnects_after_losing_its_connection(session, changes, conne
     session.commit()
 
     assert wait_until(lambda: changes)[0]["topic"] == "school"
+
+
+def test_listener_connects_with_url_that_only_sqlalchemy_can_parse(database_url, connections):
+    url = make_url(database_url).update_query_dict({"application_name": "PLACEHOLDER"})
+    # libpq refuses a % that starts no escape sequence.
+    listener = NotificationListener(url.render_as_string(hide_password=False).replace("PLACEHOLDER", "100%"))
+    listener.subscribe(CHANGE_CHANNEL, print, lambda: connections.append(True))
+
+    with listener:
+        assert wait_until(lambda: connections) == [True]
