@@ -12,7 +12,7 @@ from sqlalchemy.exc import OperationalError
 
 from kitayo.core.clock import Clock
 from kitayo.core.database import SessionFactory
-from kitayo.core.smtp import MailConnection, MailTransport, SendError
+from kitayo.core.smtp import MailConnection, MailTransport, SendError, SendFailure
 from kitayo.mail.claims import (
     Claim,
     claim_next_delivery,
@@ -155,4 +155,9 @@ def _attempt_send(connection: MailConnection, claim: Claim) -> SendError | None:
     except SendError as error:
         logger.warning("Mail not accepted", extra={"deliveryId": claim.mail.id, "cause": error.failure})
         return error
+    except Exception as error:
+        # If it stayed queued, the delivery would raise no alert and would block its address's later mail.
+        logger.exception("Mail could not be sent", extra={"deliveryId": claim.mail.id})
+        connection.close()
+        return SendError(SendFailure.CONNECTION_FAILED, type(error).__name__)
     return None

@@ -1,6 +1,7 @@
 """The worker's threads, as they run in server processes."""
 
 from contextlib import ExitStack
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -9,7 +10,8 @@ from sqlalchemy import func, select, text
 
 from dev.smtp_sink import SinkMode
 from kitayo.app import create_app
-from kitayo.mail.models import Delivery
+from kitayo.mail.models import Delivery, Priority
+from kitayo.mail.worker import MailWorker
 from tests.mail.support import get_counts, list_deliveries, list_messages, send_message, wait_for_counts
 from tests.support import START_TIME, create_student, record_event, wait_until
 
@@ -124,6 +126,16 @@ def test_stalled_relay_fails_delivery_as_timeout(client, sink, start_server):
 
     wait_for_counts(client, list_messages(client)[0], failed=1)
     assert list_deliveries(client)[0]["cause"] == "timeout"
+
+
+def test_unexpected_send_error_fails_delivery(client, clock, sink, session_factory):
+    record_event(client, create_student(client, emails=[MOTHER]))
+    # The empty label raises UnicodeError, not OSError, before any lookup.
+    transport = replace(sink.create_transport(), host="smtp..invalid")
+
+    MailWorker(session_factory, transport, clock, 1).drain_queue(transport.create_connection(), Priority.BULK)
+
+    assert list_deliveries(client)[0].items() >= {"status": "failed", "cause": "connection_failed"}.items()
 
 
 def test_worker_resumes_after_database_connections_are_lost(client, engine, sink, start_server):
