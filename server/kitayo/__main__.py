@@ -20,6 +20,8 @@ from kitayo.core.settings import AccountSettings, DatabaseSettings, Settings
 from kitayo.migrations import is_database_current, migrate_database
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# uvicorn's default buffers 16 MB for a client that has not authenticated. The largest frame holds a token.
+MAX_WEBSOCKET_FRAME_BYTES = 8 * 1024
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -79,6 +81,7 @@ def run_serve(host: str, port: int) -> None:
         port=port,
         log_config=None,
         access_log=False,
+        ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 

@@ -3,8 +3,12 @@ import subprocess
 import sys
 
 import pytest
+from websockets import CloseCode, ConnectionClosed
+from websockets.sync.client import connect
 
-from tests.support import PASSWORD, SERVER_DIRECTORY
+from benchmarks.server_process import run_server
+from kitayo.__main__ import MAX_WEBSOCKET_FRAME_BYTES
+from tests.support import PASSWORD, SERVER_DIRECTORY, WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -47,3 +51,14 @@ def test_serve_refuses_short_secret_without_printing_it(run_command):
     assert result.returncode == 1
     assert "JWT_SECRET" in result.stderr
     assert "too-short-secret" not in result.stderr
+
+
+def test_serve_refuses_oversized_websocket_frame(database_url):
+    with run_server(database_url) as server:
+        url = f"{server.url.replace('http', 'ws')}/realtime"
+        with connect(url, proxy=None, open_timeout=WAIT_TIMEOUT_SECONDS) as socket:
+            socket.send("x" * (MAX_WEBSOCKET_FRAME_BYTES + 1))
+            with pytest.raises(ConnectionClosed) as closure:
+                socket.recv(WAIT_TIMEOUT_SECONDS)
+
+    assert closure.value.rcvd.code == CloseCode.MESSAGE_TOO_BIG

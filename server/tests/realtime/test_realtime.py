@@ -1,3 +1,4 @@
+import json
 from contextlib import ExitStack, contextmanager
 from uuid import uuid4
 
@@ -136,6 +137,16 @@ def test_socket_without_valid_authentication_is_closed(server, frame, expected):
         socket.send_text(frame)
 
         assert receive_close_code(socket) == expected
+
+
+@pytest.mark.parametrize(
+    "fields", [{"type": "\0"}, {"id": "\ud800"}, {"count": 10**30}, {"count": [[]]}], ids=ascii
+)
+def test_invalid_frame_closes_authenticated_socket(client, connect, fields):
+    socket = connect(client)
+    socket.send_text(json.dumps({"type": "acknowledge", "id": str(uuid4()), "count": 1} | fields))
+
+    assert receive_close_code(socket) == 1008
 
 
 def test_socket_is_closed_once_its_token_is_invalid(client, clock, connect):
