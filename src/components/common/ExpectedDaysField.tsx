@@ -74,10 +74,9 @@ export function ExpectedDaysField({ value, onChange }: ExpectedDaysFieldProps): 
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  weekdays: { flexDirection: 'row', gap: 2 },
   weekday: {
-    flexGrow: 1,
-    width: sizes.touchTarget,
+    flex: 1,
     maxWidth: 2 * sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

@@ -46,7 +46,9 @@ export function SyncBanner({ locked = false }: SyncBannerProps): ReactElement {
 function AttentionCountBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const count = useQueueStore(selectFailedCount) + useMailBadgeCount();
-  return count > 0 ? <Banner fullWidth tone="danger" message={t('askStaff', { count })} /> : null;
+  if (count === 0) return null;
+  // Children and visitors see this notice, so it must not look like a fault.
+  return <Banner fullWidth tone="primary" icon="bell" message={t('askStaff', { count })} />;
 }
 
 function StaffBanners({

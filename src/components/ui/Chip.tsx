@@ -12,6 +12,8 @@ interface ChipProps {
   /** When defined, the chip has the checkbox role. Otherwise it is a button. */
   selected?: boolean;
   tone?: Tone;
+  /** Smaller text and padding. The touch target keeps its size. */
+  compact?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -23,6 +25,7 @@ export function Chip({
   onPress,
   selected,
   tone = 'neutral',
+  compact = false,
   icon,
   trailingIcon,
   disabled,
@@ -38,9 +41,21 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor: selected ? colors.primary : tones[tone].tint }]}>
+      <View
+        style={[
+          styles.chip,
+          compact && styles.compact,
+          { backgroundColor: selected ? colors.primary : tones[tone].tint },
+        ]}
+      >
         {icon && <Icon name={icon} size={12} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant={compact ? 'caption' : 'label'}
+          bold
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
@@ -65,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md + 2,
     borderRadius: radius.pill,
   },
+  compact: { gap: spacing.xs, minHeight: 32, paddingHorizontal: spacing.sm + 2 },
   label: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export const auth = defineLocale({
     PasswordRecovery: {
       title: 'パスワードの再設定',
       heading: '確認コードをお送りします',
-      message: 'ログインに使っているメールアドレスを入力してください。',
+      message: '登録したメールアドレスを入力してください。',
       codeSent: '{{email}} が登録済みであれば、6桁のコードが届きます。',
       password: '新しいパスワード',
       submit: '再設定してログイン',

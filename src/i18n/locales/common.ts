@@ -12,7 +12,7 @@ export const common = defineLocale({
     delete: '削除',
     done: '完了',
     edit: '編集',
-    retry: 'もう一度試す',
+    retry: '再試行',
     save: '保存',
     saved: '保存しました',
     search: '検索',

@@ -19,7 +19,7 @@ export const data = defineLocale({
     },
     contacts: {
       name: '連絡先',
-      description: '保護者の名前とメールアドレス',
+      description: '保護者の名前とアドレス',
       count: '{{count, number}}件',
       import: '連絡先の取り込み',
       export: '連絡先の書き出し',

@@ -31,7 +31,7 @@ export const feeds = defineLocale({
       openInBrowser: 'ブラウザで開く',
       browserUnavailable: 'ブラウザを開けませんでした',
       failed: '記事を開けませんでした',
-      failedHint: '通信できないか、記事が削除された可能性があります。',
+      failedHint: 'オフラインか、記事が削除されたようです。',
     },
     location: {
       prefecture: '都道府県',

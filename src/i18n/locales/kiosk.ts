@@ -9,7 +9,7 @@ export const kiosk = defineLocale({
     initials: { label: 'なまえの さいしょの もじ', all: '全員', other: 'ほか' },
     present: '在室',
     absent: '不在',
-    studentNo: 'No.{{studentNo}}',
+    studentNo: 'No. {{studentNo}}',
     emptyTitle: '「生徒」で生徒を追加してください',
     emptyMessage: '追加した生徒の名前がここに並びます。',
     emptyAction: 'ロックを解除して追加する',
@@ -29,7 +29,7 @@ export const kiosk = defineLocale({
       storageFailed: 'きろくできませんでした\nせんせいを よんでね',
     },
     pin: {
-      title: '暗証番号を入力してください',
+      title: '暗証番号を入力',
       progress: '{{total}}桁中{{entered}}桁を入力',
       deleteDigit: '1文字消す',
       wrong: '暗証番号が違います。あと{{count}}回入力できます。',

@@ -5,7 +5,7 @@ export const mail = defineLocale({
     segments: { compose: '作成', outbox: '送信履歴', templates: 'テンプレート' },
     recipients: '宛先',
     audiences: { all: '全員', grade: '学年', guardians: '個別' },
-    allHint: '在籍している生徒の保護者全員に、1通ずつ送ります。',
+    allHint: '在籍生の保護者全員に、1通ずつ送ります。',
     noGrades: '学年が登録された生徒がいません。',
     chooseRecipients: '宛先を選ぶ',
     searchRecipients: '生徒名・保護者名で検索',

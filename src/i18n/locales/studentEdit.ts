@@ -26,7 +26,7 @@ export const studentEdit = defineLocale({
       email: 'メールアドレス',
       relation: '続柄',
       notify: '入退室メールを送る',
-      notifyHint: 'オフでも、お知らせメールとほめメールは届きます。',
+      notifyHint: 'オフでも、お知らせとほめメールは届きます。',
       bounced: '{{date}}、このアドレスにメールが届きませんでした。',
       sendTest: 'テストメールを送る',
       saveBeforeTest: '保存すると、テストメールでアドレスを確認できます。',

@@ -65,6 +65,7 @@ export function MailTextFields({ subjectAccessory }: { subjectAccessory?: ReactN
           {PLACEHOLDERS.map((placeholder) => (
             <Chip
               key={placeholder}
+              compact
               tone="primary"
               icon="plus"
               label={t(`placeholders.${placeholder}`)}

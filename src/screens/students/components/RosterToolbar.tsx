@@ -27,14 +27,14 @@ export function RosterToolbar({ view, onChange }: RosterToolbarProps): ReactElem
       <View style={styles.chips}>
         <Chip
           icon="sort-amount-down"
-          trailingIcon="caret-down"
+          trailingIcon="chevron-down"
           label={sortLabel}
           accessibilityLabel={`${t('sort.title')}: ${sortLabel}`}
           onPress={() => setOpenSheet('sort')}
         />
         <Chip
           icon="filter"
-          trailingIcon="caret-down"
+          trailingIcon="chevron-down"
           tone={view.filter === 'all' ? 'neutral' : 'primary'}
           label={filterLabel}
           accessibilityLabel={`${t('filter.title')}: ${filterLabel}`}
