@@ -121,7 +121,7 @@ test('a bounced mail shows as a count while locked, and as an alert after unlock
   await sink.setMode(address, 'unknown_recipient');
   await account.createStudent({ name: 'Test A' }, [address]);
   await app.openKiosk(account);
-  const alert = app.page.getByText('1 mail did not reach its address').filter({ visible: true });
+  const alert = app.page.getByText('1 email did not reach its address').filter({ visible: true });
 
   await confirmTap(app, 'Test A', 'arrive');
 

@@ -39,7 +39,7 @@ test('Retry all resends every failed mail', async ({ app, page, account, sink })
   await sendBroadcast(account, 'First');
   await sendBroadcast(account, 'Second');
   await openOutbox(app, account);
-  await expect(page.getByText("2 mails weren't sent")).toBeVisible();
+  await expect(page.getByText("2 emails weren't sent")).toBeVisible();
 
   await sink.setMode(address, 'accept');
   await app.getButton('Retry all').click();
@@ -125,12 +125,12 @@ test.describe('on a tablet', () => {
     await sink.setMode(otherAddress, 'refuse');
     await sendBroadcast(account, 'Notice');
     await openOutbox(app, account);
-    await expect(page.getByText("2 mails weren't sent")).toBeVisible();
+    await expect(page.getByText("2 emails weren't sent")).toBeVisible();
 
     await sink.setMode(retriedAddress, 'accept');
     await app.getButton(`Retry for ${retriedAddress}`).click();
 
     await sink.waitForMails(retriedAddress);
-    await expect(page.getByText("1 mail wasn't sent")).toBeVisible();
+    await expect(page.getByText("1 email wasn't sent")).toBeVisible();
   });
 });

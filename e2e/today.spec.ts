@@ -158,3 +158,12 @@ test('a wrong arrival can be deleted from Today', async ({ app, page, account })
   await expect(page.getByText('Here now (0)')).toBeVisible();
   expect(await account.list('/events')).toEqual([]);
 });
+
+test('Today leads to the expected days while no student has any', async ({ app, page, account }) => {
+  await account.createStudent({ name: 'Aoki Hina' });
+  await openToday(app, account);
+
+  await app.getButton('Set days').click();
+
+  await expect(page.getByRole('heading', { name: 'Set expected days' })).toBeVisible();
+});

@@ -5,6 +5,11 @@ test('sign-in and password recovery', async ({ app, account, saveScreenshot }) =
   await expect(app.getButton(app.t('auth:createAccount'))).toBeVisible();
   await saveScreenshot('auth-sign-in');
 
+  await app.getButton(app.t('auth:createAccount')).click();
+  await expect(app.getButton(app.t('auth:code.send'))).toBeVisible();
+  await saveScreenshot('auth-sign-up');
+  await app.getButton(app.t('common:back')).click();
+
   await app.submitSignIn({ email: account.email, password: 'wrong-password' });
   await expect(app.page.getByRole('alert')).toBeVisible();
   await saveScreenshot('auth-sign-in-error');

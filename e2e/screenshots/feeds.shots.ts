@@ -87,6 +87,9 @@ test('Weather and News', async ({ app, account, saveScreenshot }) => {
   await expect(app.page.getByRole('listitem')).toHaveCount(5);
   await expect(headline).toBeVisible();
   await saveScreenshot('weather-news');
+  await headline.click();
+  await saveScreenshot('article');
+  await app.getButton(app.t('common:back')).click();
 
   await app.setOffline(true);
   await app.page.unroute(`${getApiUrl()}/**`);

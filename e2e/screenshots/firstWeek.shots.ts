@@ -115,7 +115,7 @@ test("a school's first week", async ({ app, page, newAccount, sink, saveScreensh
     await pressButton('corrections:remove.action');
     await pressButton('common:delete');
     await pressButton('corrections:correctionMail.send');
-    console.log(await sink.waitForMails(address, 5));
+    await sink.waitForMails(address, 5);
     await saveScreenshot('week-12-corrected');
     if (!app.isTablet) await pressButton('common:back');
   });

@@ -46,6 +46,9 @@ test('roster tools', async ({ app, page, demoAccount, saveScreenshot }) => {
   await openRosterTool(app, 'promotion');
   await expect(page.getByText('小6 → 中1')).toBeVisible();
   await saveScreenshot('tools-promotion');
+  await page.getByText(app.t('frontDesk:promotion.withdrawals')).click();
+  await saveScreenshot('tools-withdrawals');
+  await app.getButton(app.t('common:close')).click();
   await app.getButton(app.t('common:back')).click();
 
   await openRosterTool(app, 'expectedDays');

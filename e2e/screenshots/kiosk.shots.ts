@@ -63,6 +63,15 @@ test('offline and unsent entries', async ({ app, account, saveScreenshot }) => {
   await app.getButton(app.t('sync:review')).first().click();
   await expect(app.getButton(app.t('sync:unsent.resend'))).toBeVisible();
   await saveScreenshot('unsent-entries');
+  await app.getButton(app.t('sync:unsent.reassign')).click();
+  await saveScreenshot('unsent-reassign');
+  await app.getButton(app.t('common:close')).click();
+  await app.getButton(app.t('sync:unsent.discard')).click();
+  await saveScreenshot('unsent-discard');
+  await app.page.getByRole('dialog').getByText(app.t('sync:unsent.discard'), { exact: true }).click();
+  await app.setOffline(false);
+  await expect(app.page.getByText(app.t('sync:unsent.emptyTitle'))).toBeVisible();
+  await saveScreenshot('unsent-empty');
 });
 
 test('loading, error and empty', async ({ app, account, saveScreenshot }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openDataScreen } from '../support/data';
 import { expect, getApiUrl, test } from '../support/fixtures';
 import { openToday } from '../support/frontDesk';
 
@@ -39,4 +40,13 @@ test('outbox and templates', async ({ app, page, account, saveScreenshot }) => {
   failRequests();
   await expect(app.getButton(app.t('common:retry'))).toBeVisible();
   await saveScreenshot('mail-templates-error');
+});
+
+test('data', async ({ app, page, account, saveScreenshot }) => {
+  const failRequests = await holdRequests(page, '/datasets');
+  await openDataScreen(app, account);
+  await saveScreenshot('data-loading', { isLoading: true });
+  failRequests();
+  await expect(app.getButton(app.t('common:retry'))).toBeVisible();
+  await saveScreenshot('data-offline');
 });

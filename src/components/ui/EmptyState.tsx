@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
   },
   compact: { gap: spacing.md, padding: spacing.lg },
-  text: { gap: spacing.sm, maxWidth: 400 },
+  text: { gap: spacing.sm, maxWidth: 520 },
   actions: { gap: spacing.md },
   wideActions: { width: '100%', maxWidth: 328 },
 });

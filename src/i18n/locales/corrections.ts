@@ -67,13 +67,13 @@ export const corrections = defineLocale({
       done: 'Record deleted',
     },
     correctionMail: {
-      title: 'Send a correction mail?',
+      title: 'Send a correction email?',
       sentMessage: 'The guardians were already mailed about this record. You can tell them it was a mistake.',
       unknownMessage:
         "If the guardians were mailed about this record, they'll be told it was a mistake once you're back online.",
       send: 'Send correction',
       skip: "Don't send",
-      queued: 'Record deleted. Sending the correction mail',
+      queued: 'Record deleted. Sending the correction email',
     },
   },
 });

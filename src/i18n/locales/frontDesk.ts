@@ -66,7 +66,7 @@ export const frontDesk = defineLocale({
     promotion: {
       title: '新年度の進級',
       description: '全員の学年をまとめて上げます',
-      intro: '学年ごとの扱いを確認してください。卒業・退会する生徒は「休会・退会」になり、記録は残ります。',
+      intro: '学年ごとの扱いを確認してください。卒業・退会する生徒の記録は残ります。',
       recent: '{{date}} に進級を済ませています。もう一度行うと、さらに1学年上がります。',
       empty: '在籍している生徒がいません',
       noGrade: '学年なし',

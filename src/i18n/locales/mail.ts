@@ -33,7 +33,7 @@ export const mail = defineLocale({
     noRecipients: '宛先がありません',
     countUnavailable: '件数を確認できません',
     preview: 'プレビュー',
-    previewHint: '件名と本文を入力すると、保護者に届くメールをここに表示します。',
+    previewHint: '件名と本文を入力すると、届くメールを確認できます。',
     previewOffline:
       'サーバーに接続できないため、件数と差し込みを確認できません。送信すると、接続が戻ったときに送ります。30分を過ぎた場合は、送る前にもう一度確認します。',
     from: '差出人',
@@ -50,7 +50,7 @@ export const mail = defineLocale({
     segments: { compose: 'Compose', outbox: 'Outbox', templates: 'Templates' },
     recipients: 'Recipients',
     audiences: { all: 'All guardians', grade: 'Grade', guardians: 'Individuals' },
-    allHint: 'Each guardian of an active student gets their own mail.',
+    allHint: 'Each guardian of an active student gets their own email.',
     noGrades: 'No student has a grade yet.',
     chooseRecipients: 'Choose recipients',
     searchRecipients: 'Search students or guardians',

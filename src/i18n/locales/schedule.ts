@@ -25,7 +25,7 @@ export const schedule = defineLocale({
     upcomingRange: '{{date}}までの90日間',
     upcomingEmpty: {
       title: '今後90日間の予定はありません',
-      message: '授業や行事を登録すると、ここと受付の案内表示に表示されます。',
+      message: '授業や行事を登録すると、受付の案内表示にも表示されます。',
       add: '予定を登録する',
       import: 'CSVファイルから登録する',
     },

@@ -43,8 +43,7 @@ export const students = defineLocale({
   },
   en: {
     title: 'Students',
-    studentCount: '{{count}} students',
-    studentCount_one: '{{count}} student',
+    studentCount: '{{count}} active',
     add: 'Add a student',
     importCsv: 'Import CSV',
     studentNo: 'No.\u00a0{{studentNo}}',

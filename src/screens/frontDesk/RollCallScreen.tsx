@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Screen, Text } from '../../components/ui';
 import { useRosterStore } from '../../store/rosterStore';
-import { sizes } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { StudentChecklist } from './components/StudentChecklist';
 
 export function RollCallScreen(): ReactElement {
@@ -42,5 +42,5 @@ export function RollCallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: sizes.formMaxWidth + 2 * spacing.xl, alignSelf: 'center' },
 });

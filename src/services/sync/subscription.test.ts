@@ -90,6 +90,6 @@ test('unlocking shows the latest version of a held alert and acknowledges it', (
   socket.receive({ ...ALERT, count: 1 });
   socket.receive(ALERT);
   unlock();
-  expect(gateway.notifications).toEqual([{ userId: 'operator', text: '2 mails could not be sent (Aoki)' }]);
+  expect(gateway.notifications).toEqual([{ userId: 'operator', text: '2 emails could not be sent (Aoki)' }]);
   expect(socket.sentFrames.at(-1)).toEqual({ type: 'acknowledge', id: 'a', count: 2 });
 });

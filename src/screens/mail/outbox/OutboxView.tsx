@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/useToday';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { fetchMessages, type MessageFilter } from '../../../services/api/messages';
 import type { MessageResponse } from '../../../services/api/schema';
-import { spacing } from '../../../styles/theme';
+import { colors, sizes, spacing } from '../../../styles/theme';
 import { MessageCard } from './components/MessageCard';
 import { MessageDetail } from './components/MessageDetail';
 import { OutboxFilters } from './components/OutboxFilters';
@@ -72,7 +72,7 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
   }
 
   const list = (
-    <>
+    <View style={styles.pane}>
       <OutboxFilters filter={filter} onChange={setFilter} />
       <FlashList
         {...refreshProps}
@@ -87,24 +87,18 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
         ListFooterComponent={<NextPageStatus query={messages} />}
         ListEmptyComponent={renderEmptyList()}
       />
-    </>
+    </View>
   );
 
+  if (!selectedId && !messages.isPending) return <View style={styles.singlePane}>{list}</View>;
   return (
-    <SplitView
-      list={list}
-      detail={
-        selectedId ? (
-          <MessageDetail key={selectedId} messageId={selectedId} />
-        ) : (
-          <EmptyState icon="envelope-open-text" tone="neutral" title={t('selectMessage')} />
-        )
-      }
-    />
+    <SplitView list={list} detail={selectedId && <MessageDetail key={selectedId} messageId={selectedId} />} />
   );
 }
 
 const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: colors.background },
+  singlePane: { flex: 1, width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   row: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -36,7 +36,7 @@ export function TemplatesView(): ReactElement {
 
   if (!templates && error)
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  if (!templates) return <SkeletonList style={styles.skeleton} />;
+  if (!templates) return <SplitView list={<SkeletonList style={styles.skeleton} />} detail={null} />;
 
   const selected = templates.find(({ id }) => id === selectedId) ?? templates[0];
   const rows = TEMPLATE_CATEGORIES.flatMap((category): Row[] => [

@@ -26,7 +26,8 @@ export function Roster({ selectedId, onOpenStudent }: RosterProps): ReactElement
     students.find(({ id }) => id === selectedId) ?? students.find(({ active }) => active) ?? students[0];
 
   if (!selectedStudent) {
-    if (status !== 'ready') return <RosterPlaceholder status={status} />;
+    if (status === 'loading') return <SplitView list={<RosterPlaceholder status={status} />} detail={null} />;
+    if (status === 'error') return <RosterPlaceholder status={status} />;
     return (
       <EmptyState
         icon="user-graduate"

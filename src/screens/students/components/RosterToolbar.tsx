@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, OptionSheet, SearchField } from '../../../components/ui';
-import { spacing } from '../../../styles/theme';
+import { useLayout } from '../../../hooks/useLayout';
+import { colors, spacing } from '../../../styles/theme';
 import { ROSTER_FILTERS, ROSTER_SORTS, type RosterView } from '../rosterView';
 
 interface RosterToolbarProps {
@@ -13,12 +14,13 @@ interface RosterToolbarProps {
 
 export function RosterToolbar({ view, onChange }: RosterToolbarProps): ReactElement {
   const { t } = useTranslation('students');
+  const { isTablet } = useLayout();
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
   const sortLabel = t(`sort.${view.sort}`);
   const filterLabel = t(`filter.${view.filter}`);
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, !isTablet && styles.belowSegments]}>
       <SearchField
         value={view.query}
         onChangeText={(query) => onChange({ ...view, query })}
@@ -73,6 +75,12 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
     gap: spacing.xs,
+  },
+  belowSegments: {
+    paddingTop: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

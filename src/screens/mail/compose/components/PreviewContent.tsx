@@ -38,7 +38,7 @@ export function PreviewContent({ draft, preview }: PreviewContentProps): ReactEl
         subject={(sample ?? draft).subject}
         body={(sample ?? draft).body}
         from={sample?.senderName}
-        to={sample ? `${sample.guardianName} <${sample.email}>`.trim() : undefined}
+        to={sample?.guardianName ? `${sample.guardianName} <${sample.email}>` : sample?.email}
       />
       {preview && preview.studentsWithoutAddressCount > 0 && (
         <Banner
