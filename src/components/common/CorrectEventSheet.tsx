@@ -8,7 +8,7 @@ import {
   buildCorrectionMailRequest,
   buildDeleteEventRequest,
   buildUpdateEventRequest,
-} from '../../services/api/corrections';
+} from '../../services/api/events';
 import type { HistoryEvent, StudentResponse } from '../../services/api/schema';
 import { askConfirmation, Banner, Button, DateTimeField, Sheet } from '../ui';
 import { RecordEventSheet } from './RecordEventSheet';

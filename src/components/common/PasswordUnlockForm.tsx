@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { apiClient } from '../../services/api/client';
+import { verifyPassword } from '../../services/api/auth';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { Button, FormTextField, Text } from '../ui';
 
@@ -18,7 +18,7 @@ export function PasswordUnlockForm({ onVerified, onInput }: PasswordUnlockFormPr
   const submit = handleSubmit(async ({ password }) => {
     if (password === '') return setError('password', { message: t('common:validation.required') });
     try {
-      await apiClient.post('/auth/verify-password', { password });
+      await verifyPassword(password);
       onVerified();
     } catch (error) {
       setError('password', { message: getErrorMessage(error) });

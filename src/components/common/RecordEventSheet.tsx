@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventTime } from '../../hooks/useEventTime';
 import { useSubmit } from '../../hooks/useSubmit';
-import { buildManualEventRequest } from '../../services/api/corrections';
+import { buildManualEventRequest } from '../../services/api/events';
 import type { EventType, StudentResponse } from '../../services/api/schema';
 import { useSchoolStore } from '../../store/schoolStore';
 import type { Instant } from '../../utils/dates';

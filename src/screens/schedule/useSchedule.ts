@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchSchedule, RANGE_QUERY_KEY } from '../../services/api/schedule';
 import type { ScheduleResponse } from '../../services/api/schema';
 import { applyScheduleRequest, type ScheduleItem } from '../../services/sync/pendingSchedule';
-import { isWaiting } from '../../services/sync/queueEntry';
+import { listWaitingEntries } from '../../services/sync/queueEntry';
 import { useQueueStore } from '../../store/queueStore';
 import {
   type CalendarDate,
@@ -50,9 +50,7 @@ export function useSchedule({ from, to }: DateRange): Schedule {
 
   const items = useMemo(() => {
     const savedItems: ScheduleItem[] = data?.items ?? [];
-    const requests = entries
-      .filter((entry) => isWaiting(entry) && entry.request.kind === 'schedule')
-      .map((entry) => entry.request);
+    const requests = listWaitingEntries(entries, 'schedule').map((entry) => entry.request);
     if (requests.length === 0) return savedItems;
     const knownItems = [...getCachedItemsOutside(queryClient, { from, to }), ...savedItems];
     const uniqueItems = [...new Map(knownItems.map((item) => [item.id, item])).values()];

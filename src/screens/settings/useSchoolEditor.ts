@@ -5,7 +5,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import type { SchoolResponse, SchoolUpdate } from '../../services/api/schema';
 import { buildUpdateSchoolRequest } from '../../services/api/school';
 import type { SubmitResult } from '../../services/sync/queue';
-import { isWaiting } from '../../services/sync/queueEntry';
+import { listWaitingEntries } from '../../services/sync/queueEntry';
 import { useQueueStore } from '../../store/queueStore';
 import { setSchool, useSchoolStore } from '../../store/schoolStore';
 
@@ -31,11 +31,9 @@ export function useSchoolEditor(): SchoolEditor {
     return result;
   }
 
-  const queuedEdits = entries
-    .filter(
-      (entry) => entry.request.kind === 'school' && entry.request.path === '/school' && isWaiting(entry),
-    )
-    .map((entry) => entry.request.body as SchoolUpdate);
+  const queuedEdits = listWaitingEntries(entries, 'school').map(
+    (entry) => entry.request.body as SchoolUpdate,
+  );
   const school: SchoolResponse | null =
     savedSchool && Object.assign({}, savedSchool, ...queuedEdits, ...submittingEdits);
   return { school, updateSchool };

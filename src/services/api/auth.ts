@@ -35,3 +35,8 @@ export function redeemCode(purpose: CodePurpose, body: CodeConfirmation): Promis
 export function changePassword(body: PasswordChange): Promise<string> {
   return requestToken('/auth/change-password', body);
 }
+
+/** Rejects unless `password` is the signed-in account's. */
+export async function verifyPassword(password: string): Promise<void> {
+  await apiClient.post('/auth/verify-password', { password });
+}

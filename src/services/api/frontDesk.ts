@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 
 import type { QueueRequest } from '../sync/queueEntry';
 import { apiClient } from './client';
-import { MESSAGE_EXPIRY_MS } from './messages';
+import { buildMailRequest } from './messages';
 import type { ExpectedDaysUpdate, LateMailCreate, PromotionCreate, PromotionPreview, Today } from './schema';
-import { describeStudent, type StudentReference } from './students';
+import { getStudentRequestFields, type StudentReference } from './students';
 
 export async function fetchToday(): Promise<Today> {
   return (await apiClient.get<Today>('/today')).data;
@@ -20,7 +20,7 @@ export function buildAbsenceRequest(
   isAbsent: boolean,
 ): QueueRequest {
   return {
-    ...describeStudent(student),
+    ...getStudentRequestFields(student),
     kind: 'correction',
     method: isAbsent ? 'PUT' : 'DELETE',
     path: `/students/${student.id}/absences/${date}`,
@@ -31,12 +31,7 @@ export function buildAbsenceRequest(
 export function buildLateMailRequest(student: StudentReference): QueueRequest {
   const body: LateMailCreate = { id: randomUUID() };
   return {
-    ...describeStudent(student),
-    kind: 'message',
-    method: 'POST',
-    path: `/students/${student.id}/late-mail`,
-    body,
-    expiresAfterMs: MESSAGE_EXPIRY_MS,
+    ...buildMailRequest(`/students/${student.id}/late-mail`, body, student.name),
     topics: ['attendance', 'messages'],
   };
 }

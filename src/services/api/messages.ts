@@ -1,9 +1,13 @@
+import { randomUUID } from 'expo-crypto';
+
 import { MINUTE_MS } from '../../utils/dates';
 import type { QueueRequest } from '../sync/queueEntry';
 import { apiClient } from './client';
 import type {
+  AddressCheckCreate,
   DeliveryPage,
   DeliveryStatus,
+  GuardianResponse,
   MailStatus,
   MessageCreate,
   MessageDraft,
@@ -15,7 +19,7 @@ import type {
 } from './schema';
 
 /** After this wait on the device a message needs staff approval: "closed today" must not be sent tomorrow. */
-export const MESSAGE_EXPIRY_MS = 30 * MINUTE_MS;
+const MESSAGE_EXPIRY_MS = 30 * MINUTE_MS;
 
 export interface MessageFilter {
   status: DeliveryStatus | null;
@@ -47,16 +51,29 @@ export async function fetchPreview(draft: MessageDraft): Promise<MessagePreview>
   return (await apiClient.post<MessagePreview>('/messages/preview', draft)).data;
 }
 
-export function buildSendMessageRequest(body: MessageCreate): QueueRequest<MessageResponse> {
+export function buildMailRequest<TResponse>(
+  path: string,
+  body: { id: string },
+  label: string,
+): QueueRequest<TResponse> {
   return {
     kind: 'message',
     method: 'POST',
-    path: '/messages',
+    path,
     body,
-    label: body.subject,
+    label,
     expiresAfterMs: MESSAGE_EXPIRY_MS,
     topics: ['messages'],
   };
+}
+
+export function buildSendMessageRequest(body: MessageCreate): QueueRequest<MessageResponse> {
+  return buildMailRequest('/messages', body, body.subject);
+}
+
+export function buildTestMailRequest(guardian: GuardianResponse): QueueRequest {
+  const body: AddressCheckCreate = { id: randomUUID(), guardianId: guardian.id };
+  return buildMailRequest('/messages/test', body, guardian.email);
 }
 
 // Retries and cancellations are never queued: they act on the statuses that the operator is looking at.

@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 
 import type { QueueRequest } from '../sync/queueEntry';
 import type { PointEntryCreate, PointEntryUpdate } from './schema';
-import { describeStudent, type StudentReference } from './students';
+import { getStudentRequestFields, type StudentReference } from './students';
 
 type WriteFields = Pick<QueueRequest, 'method' | 'path' | 'body'>;
 
 function buildPointsRequest(student: StudentReference, fields: WriteFields): QueueRequest {
-  return { ...describeStudent(student), ...fields, kind: 'points', topics: ['points'] };
+  return { ...getStudentRequestFields(student), ...fields, kind: 'points', topics: ['points'] };
 }
 
 export function buildAddPointsRequest(

@@ -1,13 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-
-import { MINUTE_MS } from '../../utils/dates';
 import type { QueueRequest } from '../sync/queueEntry';
 import { apiClient } from './client';
 import type {
-  AddressCheckCreate,
   DecliningStudent,
   DecliningStudentList,
-  GuardianResponse,
   HistoryPage,
   StudentCreate,
   StudentResponse,
@@ -19,16 +14,17 @@ export type StudentReference = Pick<StudentResponse, 'id' | 'name'>;
 
 export type HistoryItem = HistoryPage['items'][number];
 
-const TEST_MAIL_EXPIRY_MS = 30 * MINUTE_MS;
-
 /** Returns the fields that tie a queued request to a student. */
-export function describeStudent({ id, name }: StudentReference): Pick<QueueRequest, 'label' | 'studentId'> {
+export function getStudentRequestFields({
+  id,
+  name,
+}: StudentReference): Pick<QueueRequest, 'label' | 'studentId'> {
   return { label: name, studentId: id };
 }
 
 export function buildCreateStudentRequest(body: StudentCreate): QueueRequest {
   return {
-    ...describeStudent(body),
+    ...getStudentRequestFields(body),
     kind: 'student',
     method: 'POST',
     path: '/students',
@@ -39,7 +35,7 @@ export function buildCreateStudentRequest(body: StudentCreate): QueueRequest {
 
 export function buildUpdateStudentRequest(student: StudentReference, body: StudentUpdate): QueueRequest {
   return {
-    ...describeStudent(student),
+    ...getStudentRequestFields(student),
     kind: 'student',
     method: 'PATCH',
     path: `/students/${student.id}`,
@@ -50,24 +46,11 @@ export function buildUpdateStudentRequest(student: StudentReference, body: Stude
 
 export function buildDeleteStudentRequest(student: StudentReference): QueueRequest {
   return {
-    ...describeStudent(student),
+    ...getStudentRequestFields(student),
     kind: 'student',
     method: 'DELETE',
     path: `/students/${student.id}`,
     topics: ['attendance'],
-  };
-}
-
-export function buildTestMailRequest(guardian: GuardianResponse): QueueRequest {
-  const body: AddressCheckCreate = { id: randomUUID(), guardianId: guardian.id };
-  return {
-    kind: 'message',
-    method: 'POST',
-    path: '/messages/test',
-    body,
-    label: guardian.email,
-    expiresAfterMs: TEST_MAIL_EXPIRY_MS,
-    topics: ['messages'],
   };
 }
 

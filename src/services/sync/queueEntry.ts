@@ -53,3 +53,7 @@ export type QueueEntry = z.infer<typeof queueEntrySchema>;
 export function isWaiting(entry: QueueEntry): boolean {
   return entry.failureCode === null;
 }
+
+export function listWaitingEntries(entries: QueueEntry[], kind: QueueRequest['kind']): QueueEntry[] {
+  return entries.filter((entry) => isWaiting(entry) && entry.request.kind === kind);
+}

@@ -6,7 +6,7 @@ import { Avatar, Banner, Button, Card, ListRow, Section } from '../../../../comp
 import { useDates } from '../../../../hooks/useDates';
 import { useMailStatus } from '../../../../hooks/useMailStatus';
 import { retryFailedDeliveries } from '../../../../services/api/messages';
-import { isWaiting } from '../../../../services/sync/queueEntry';
+import { listWaitingEntries } from '../../../../services/sync/queueEntry';
 import { useQueueStore } from '../../../../store/queueStore';
 import { spacing } from '../../../../styles/theme';
 import { cancelWaitingMessage, reportRetry } from '../actions';
@@ -16,9 +16,8 @@ export function UnsentMail(): ReactElement | null {
   const { t } = useTranslation('outbox');
   const { formatTime } = useDates();
   const failedCount = useMailStatus()?.failedDeliveryCount ?? 0;
-  const waitingEntries = useQueueStore((state) => state.entries).filter(
-    (entry) => entry.request.kind === 'message' && isWaiting(entry),
-  );
+  const entries = useQueueStore((state) => state.entries);
+  const waitingEntries = listWaitingEntries(entries, 'message');
   if (failedCount === 0 && waitingEntries.length === 0) return null;
 
   return (
