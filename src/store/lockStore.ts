@@ -6,7 +6,6 @@ import { createStoredValue, logStorageError } from '../services/storage/storedVa
 import { MINUTE_MS } from '../utils/dates';
 import { useSchoolStore } from './schoolStore';
 
-export const PIN_LENGTH = 4;
 export const MAX_PIN_ATTEMPTS = 5;
 const MAX_LOCKOUT_MS = 15 * MINUTE_MS;
 

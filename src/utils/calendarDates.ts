@@ -1,5 +1,7 @@
 /** Arithmetic on values that have no time zone, so results are the same on every device. */
 
+import { MINUTE_MS } from './dates';
+
 /** `YYYY-MM-DD`. Sorts chronologically as a string. */
 export type CalendarDate = string;
 /** `YYYY-MM-DDTHH:mm`. Sorts chronologically as a string. */
@@ -14,7 +16,6 @@ export interface DateRange {
 export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Drops the seconds and offset of an ISO date-time without converting it. */
 export function toWallClock(dateTime: string): WallClock {
@@ -39,13 +40,11 @@ function parseAsUtc(dateTime: string): Date {
 }
 
 export function shiftByMinutes(dateTime: string, minuteCount: number): WallClock {
-  return toWallClock(
-    new Date(parseAsUtc(dateTime).getTime() + minuteCount * MILLISECONDS_PER_MINUTE).toISOString(),
-  );
+  return toWallClock(new Date(parseAsUtc(dateTime).getTime() + minuteCount * MINUTE_MS).toISOString());
 }
 
 export function countMinutesBetween(start: string, end: string): number {
-  return (parseAsUtc(end).getTime() - parseAsUtc(start).getTime()) / MILLISECONDS_PER_MINUTE;
+  return (parseAsUtc(end).getTime() - parseAsUtc(start).getTime()) / MINUTE_MS;
 }
 
 export function shiftByDays(date: CalendarDate, dayCount: number): CalendarDate {

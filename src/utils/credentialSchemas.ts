@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { createEmailSchema } from './email';
 
 export const MIN_PASSWORD_LENGTH = 8;
+export const PIN_LENGTH = 4;
 
 export function createAccountEmailSchema(): z.ZodString {
   return createEmailSchema(i18n.t('validation.email'));
@@ -26,4 +27,8 @@ export function createDigitsSchema(digitCount: number, message: string): z.ZodSt
     .normalize('NFKC')
     .trim()
     .regex(new RegExp(`^[0-9]{${digitCount}}$`), message);
+}
+
+export function createPinSchema(): z.ZodString {
+  return createDigitsSchema(PIN_LENGTH, i18n.t('pin.invalid', { ns: 'settings' }));
 }

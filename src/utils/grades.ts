@@ -1,3 +1,5 @@
+export const MAX_GRADE_LENGTH = 50;
+
 /** School stages in ascending order, matched against the start of a grade label. */
 const STAGE_PATTERNS = [/^(未就|\d歳)/, /^年少/, /^年中/, /^年長/, /^小/, /^中/, /^高/, /^大/];
 

@@ -6,6 +6,7 @@ import {
   toWallClock,
   type WallClock,
 } from './calendarDates';
+import { compareText } from './text';
 
 /** `start` and `end` are in the school's zone. The `end` of an all-day item is on its last day. */
 export interface ItemTimes {
@@ -25,16 +26,12 @@ export function intersectsRange(item: ItemTimes, range: DateRange): boolean {
   return from <= range.to && to >= range.from;
 }
 
-function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 /** Orders all-day items first, then by start, then the longer item first. */
 export function compareItems(first: ItemTimes, second: ItemTimes): number {
   return (
     Number(second.allDay) - Number(first.allDay) ||
-    compareStrings(toWallClock(first.start), toWallClock(second.start)) ||
-    compareStrings(toWallClock(second.end), toWallClock(first.end))
+    compareText(toWallClock(first.start), toWallClock(second.start)) ||
+    compareText(toWallClock(second.end), toWallClock(first.end))
   );
 }
 
@@ -48,4 +45,8 @@ export function getItemsOnDate<T extends ItemTimes>(items: readonly T[], date: C
 
 export function isInProgress(item: ItemTimes, now: WallClock): boolean {
   return !item.allDay && toWallClock(item.start) <= now && now < toWallClock(item.end);
+}
+
+export function hasTimeChange(changes: Partial<ItemTimes>): boolean {
+  return 'start' in changes || 'end' in changes || 'allDay' in changes;
 }

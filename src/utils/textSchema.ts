@@ -6,3 +6,7 @@ import { i18n } from '../i18n';
 export function createTextSchema(max: number): z.ZodString {
   return z.string().trim().max(max, i18n.t('validation.tooLong', { max }));
 }
+
+export function createRequiredTextSchema(max: number): z.ZodString {
+  return createTextSchema(max).min(1, i18n.t('validation.required'));
+}

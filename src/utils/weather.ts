@@ -1,4 +1,5 @@
 import type { Language } from '../i18n';
+import { MISSING_VALUE } from './text';
 import weatherCodes from './weatherCodes.json';
 
 const COLOR_KEYS_BY_ICON = {
@@ -30,8 +31,6 @@ export function describeWeather(code: string, language: Language): Weather {
   const icon = entry.icon as WeatherIconName;
   return { text: entry[language], icon, colorKey: COLOR_KEYS_BY_ICON[icon] };
 }
-
-export const MISSING_VALUE = '–';
 
 export function formatTemperature(degrees: number | null): string {
   return degrees === null ? MISSING_VALUE : `${degrees}°`;

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
-import { MAX_PIN_ATTEMPTS, PIN_LENGTH, useLockStore, verifyPin } from '../../store/lockStore';
+import { MAX_PIN_ATTEMPTS, useLockStore, verifyPin } from '../../store/lockStore';
 import { colors, fonts, radius, spacing } from '../../styles/theme';
+import { PIN_LENGTH } from '../../utils/credentialSchemas';
 import { SECOND_MS } from '../../utils/dates';
 import { Avatar, Icon, Text, Touchable } from '../ui';
 

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { getLanguage } from '../../i18n';
 import type { ForecastDay } from '../../services/api/schema';
 import { signageColors, spacing, weatherColors } from '../../styles/theme';
-import { describeWeather, formatRainPct, MISSING_VALUE } from '../../utils/weather';
+import { MISSING_VALUE } from '../../utils/text';
+import { describeWeather, formatRainPct } from '../../utils/weather';
 import { Icon } from '../ui';
 import { ScaledText, useDisplayScale } from './ScaledText';
 

@@ -10,10 +10,11 @@ import { getLanguage } from '../../i18n';
 import { toApiError } from '../../services/api/errors';
 import { createSchool } from '../../services/api/school';
 import { refreshSchool, setSchool } from '../../store/schoolStore';
+import { createPinSchema } from '../../utils/credentialSchemas';
 import { DEFAULT_TIME_ZONE } from '../../utils/dates';
 import { SchoolProfileFields } from '../settings/components/SchoolProfileFields';
 import { confirmSignOut } from '../settings/confirmSignOut';
-import { createPinSchema, createSchoolProfileSchema } from '../settings/schoolForm';
+import { createSchoolProfileSchema } from '../settings/schoolForm';
 import { Introduction } from './components/Introduction';
 
 export function SchoolSetupScreen(): ReactElement {

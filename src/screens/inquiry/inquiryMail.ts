@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../i18n';
 import type { MailComposer } from '../../services/device/types';
+import { createRequiredTextSchema } from '../../utils/textSchema';
 
 export const INQUIRY_CATEGORIES = ['question', 'opinion', 'request', 'fault', 'other'] as const;
 const MAX_MESSAGE_LENGTH = 10_000;
@@ -18,11 +19,7 @@ export type InquiryMail = Parameters<MailComposer['compose']>[0];
 export function createInquirySchema(): z.ZodType<InquiryValues, InquiryValues> {
   return z.object({
     category: z.enum(INQUIRY_CATEGORIES),
-    message: z
-      .string()
-      .trim()
-      .min(1, i18n.t('validation.required'))
-      .max(MAX_MESSAGE_LENGTH, i18n.t('validation.tooLong', { max: MAX_MESSAGE_LENGTH })),
+    message: createRequiredTextSchema(MAX_MESSAGE_LENGTH),
   });
 }
 

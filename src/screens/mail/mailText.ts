@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 
-import { i18n } from '../../i18n';
-import { createTextSchema } from '../../utils/textSchema';
+import { createRequiredTextSchema } from '../../utils/textSchema';
 
 export const PLACEHOLDERS = ['student', 'school', 'time', 'points'] as const;
 
@@ -19,8 +18,8 @@ export interface Selection {
 
 export function createMailTextShape(): Record<keyof MailText, z.ZodString> {
   return {
-    subject: createTextSchema(MAX_LENGTHS.subject).min(1, i18n.t('validation.required')),
-    body: createTextSchema(MAX_LENGTHS.body).min(1, i18n.t('validation.required')),
+    subject: createRequiredTextSchema(MAX_LENGTHS.subject),
+    body: createRequiredTextSchema(MAX_LENGTHS.body),
   };
 }
 

@@ -2,18 +2,13 @@ import { z } from 'zod';
 
 import { i18n } from '../../i18n';
 import type { SchoolResponse } from '../../services/api/schema';
-import { PIN_LENGTH } from '../../store/lockStore';
-import { createDigitsSchema } from '../../utils/credentialSchemas';
 import { isEmailAddress } from '../../utils/email';
-import { createTextSchema } from '../../utils/textSchema';
+import { createRequiredTextSchema, createTextSchema } from '../../utils/textSchema';
 
-export function createPinSchema(): z.ZodString {
-  return createDigitsSchema(PIN_LENGTH, i18n.t('pin.invalid', { ns: 'settings' }));
-}
-
+// The return type is inferred, because the form's value type derives from it.
 export function createSchoolProfileSchema() {
   return z.object({
-    name: createTextSchema(100).min(1, i18n.t('validation.required')),
+    name: createRequiredTextSchema(100),
     address: createTextSchema(200),
     prefecture: z.string().nullable(),
     forecastArea: z.string().nullable(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../i18n';
 import type { HistoryPoints } from '../../services/api/schema';
-import { createTextSchema } from '../../utils/textSchema';
+import { createRequiredTextSchema } from '../../utils/textSchema';
 
 const MAX_AMOUNT = 1000;
 
@@ -28,7 +28,7 @@ export function createPointsSchema(): z.ZodType<PointsFormValues, PointsFormValu
     amount: z
       .string()
       .refine((amount) => parseAmount({ direction: 'award', amount }) !== null, amountMessage),
-    reason: createTextSchema(200).min(1, i18n.t('validation.required')),
+    reason: createRequiredTextSchema(200),
   });
 }
 

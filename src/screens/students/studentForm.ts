@@ -5,7 +5,8 @@ import { i18n } from '../../i18n';
 import type { StudentCreate, StudentResponse, StudentUpdate } from '../../services/api/schema';
 import { pickChangedFields } from '../../utils/changedFields';
 import { createEmailSchema } from '../../utils/email';
-import { createTextSchema } from '../../utils/textSchema';
+import { MAX_GRADE_LENGTH } from '../../utils/grades';
+import { createRequiredTextSchema, createTextSchema } from '../../utils/textSchema';
 
 /** The stored relation of a student's own address. */
 const SELF_RELATION = 'self';
@@ -13,9 +14,9 @@ const SELF_RELATION = 'self';
 // The return type is inferred, because the form's value type derives from it.
 export function createStudentSchema() {
   return z.object({
-    name: createTextSchema(100).min(1, i18n.t('validation.required')),
+    name: createRequiredTextSchema(100),
     reading: createTextSchema(100),
-    grade: createTextSchema(50),
+    grade: createTextSchema(MAX_GRADE_LENGTH),
     studentNo: createTextSchema(50),
     notes: createTextSchema(2000),
     active: z.boolean(),

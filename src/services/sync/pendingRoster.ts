@@ -1,5 +1,6 @@
 import { normalizeForSearch } from '../../utils/kana';
 import { ABSENT, getPresenceExpiry } from '../../utils/presence';
+import { compareText } from '../../utils/text';
 import type {
   EventCreate,
   GuardianInput,
@@ -95,10 +96,6 @@ function applyEvent(
 
 export function sortStudents(students: StudentResponse[]): StudentResponse[] {
   return students.sort((a, b) => compareText(a.sortKey, b.sortKey) || compareText(a.id, b.id));
-}
-
-function compareText(a: string, b: string): number {
-  return a === b ? 0 : a < b ? -1 : 1;
 }
 
 /** Applies `changes` to a sorted roster. Unchanged students keep their identity, and a tap needs no sort. */

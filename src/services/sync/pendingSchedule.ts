@@ -9,7 +9,7 @@ import {
   shiftByDays,
   shiftByMinutes,
 } from '../../utils/calendarDates';
-import type { ItemTimes } from '../../utils/scheduleItems';
+import { hasTimeChange, type ItemTimes } from '../../utils/scheduleItems';
 import { queryClient } from '../api/queryClient';
 import { parseItemPath, RANGE_QUERY_KEY } from '../api/schedule';
 import type {
@@ -76,7 +76,7 @@ export function applyScheduleRequest(items: ScheduleItem[], request: QueueReques
   if (request.method === 'DELETE') return items.filter((item) => !isInScope(item));
 
   const changes = request.body as ScheduleItemUpdate;
-  const isMoved = 'start' in changes || 'end' in changes || 'allDay' in changes;
+  const isMoved = hasTimeChange(changes);
   return items.map((item) =>
     isInScope(item)
       ? { ...item, ...changes, ...(isMoved && getMovedTimes(item, anchor, changes)), isWaiting: true }

@@ -12,7 +12,7 @@ import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
 import { resetDataset } from '../../../services/api/datasets';
 import type { Dataset } from '../../../services/api/schema';
 import { colors, spacing } from '../../../styles/theme';
-import { createPinSchema } from '../../settings/schoolForm';
+import { createPinSchema } from '../../../utils/credentialSchemas';
 import { datasetInfo, refreshDataset } from '../datasets';
 import { useDatasetCounts } from '../useDatasetCounts';
 

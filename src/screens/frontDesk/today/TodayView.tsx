@@ -10,6 +10,7 @@ import { fetchToday } from '../../../services/api/frontDesk';
 import { useRosterStore } from '../../../store/rosterStore';
 import { spacing } from '../../../styles/theme';
 import { MINUTE_MS } from '../../../utils/dates';
+import { MISSING_VALUE } from '../../../utils/text';
 import { BoardList } from './components/BoardList';
 import { EntrySheet } from './components/EntrySheet';
 import { TodayNotices } from './components/TodayNotices';
@@ -42,8 +43,12 @@ export function TodayView(): ReactElement {
     <View style={[styles.summary, { paddingTop: isTablet ? gutter : spacing.md }]}>
       <View style={styles.stats}>
         <StatCard tone="success" label={t('sections.present')} value={board.present.length} />
-        <StatCard tone="warning" label={t('sections.expected')} value={today ? board.expected.length : '–'} />
-        <StatCard label={t('sections.left')} value={today ? board.left.length : '–'} />
+        <StatCard
+          tone="warning"
+          label={t('sections.expected')}
+          value={today ? board.expected.length : MISSING_VALUE}
+        />
+        <StatCard label={t('sections.left')} value={today ? board.left.length : MISSING_VALUE} />
       </View>
       <TodayNotices today={today} hasFailed={isError} onRetry={() => void refetch()} />
     </View>

@@ -1,7 +1,7 @@
 import { createScheduleItem } from '../../../../dev/testing/apiRecords';
 import {
   createItemSchema,
-  getChanges,
+  toItemUpdate,
   getDefaultStart,
   getItemValues,
   getNewItemValues,
@@ -35,13 +35,13 @@ test.each<[Partial<ItemFormValues>, string[]]>([
 
 test('a renamed item sends only its title', () => {
   const before = toItemFields(values);
-  expect(getChanges(before, { ...before, title: 'English' })).toEqual({ title: 'English' });
+  expect(toItemUpdate(before, { ...before, title: 'English' })).toEqual({ title: 'English' });
 });
 
 test('a changed end is sent with the start and the all-day flag', () => {
   const before = toItemFields(values);
   const expected = { start: '2027-01-12T17:00', end: '2027-01-12T19:00', allDay: false };
-  expect(getChanges(before, { ...before, end: expected.end })).toEqual(expected);
+  expect(toItemUpdate(before, { ...before, end: expected.end })).toEqual(expected);
 });
 
 test('an all-day item keeps its dates through the form', () => {

@@ -14,8 +14,9 @@ import {
   toWallClock,
   type WallClock,
 } from '../../../utils/calendarDates';
-import type { ItemTimes } from '../../../utils/scheduleItems';
-import { createTextSchema } from '../../../utils/textSchema';
+import { pickChangedFields } from '../../../utils/changedFields';
+import { hasTimeChange, type ItemTimes } from '../../../utils/scheduleItems';
+import { createRequiredTextSchema, createTextSchema } from '../../../utils/textSchema';
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_CATEGORY_LENGTH = 50;
@@ -50,13 +51,14 @@ export function hasOrderedTimes(times: ItemTimes): boolean {
   return end >= start;
 }
 
+// The return type is inferred, because the form's value type derives from it.
 export function createItemSchema() {
   const timeSchema = z
     .string()
     .refine(isYearInRange, i18n.t('editor.yearOutOfRange', { ns: 'schedule', ...YEAR_RANGE }));
   return z
     .object({
-      title: createTextSchema(MAX_TITLE_LENGTH).min(1, i18n.t('validation.required')),
+      title: createRequiredTextSchema(MAX_TITLE_LENGTH),
       start: timeSchema,
       end: timeSchema,
       allDay: z.boolean(),
@@ -75,11 +77,11 @@ export function createItemSchema() {
 
 /** Returns a usual lesson time on `date`, or the next full hour if that has passed today. */
 export function getDefaultStart(date: CalendarDate, now: WallClock): WallClock {
-  const usualStart = `${date}T${DEFAULT_START_TIME}`;
+  const defaultStart = `${date}T${DEFAULT_START_TIME}`;
   const nextHour = shiftByMinutes(`${now.slice(0, 13)}:00`, MINUTES_PER_HOUR);
-  return date === getDatePart(now) && date === getDatePart(nextHour) && now >= usualStart
+  return date === getDatePart(now) && date === getDatePart(nextHour) && now >= defaultStart
     ? nextHour
-    : usualStart;
+    : defaultStart;
 }
 
 export function getDefaultRepeatUntil(start: WallClock): CalendarDate {
@@ -104,9 +106,9 @@ export function getNewItemValues(start: WallClock): ItemFormValues {
 
 export function getItemValues(item: ScheduleItemResponse): ItemFormValues {
   const { title, allDay, category, notes, closed } = item;
-  const withUsualTime = (dateTime: string): WallClock => `${getDatePart(dateTime)}T${DEFAULT_START_TIME}`;
-  const start = allDay ? withUsualTime(item.start) : toWallClock(item.start);
-  const end = allDay ? shiftByMinutes(withUsualTime(item.end), MINUTES_PER_HOUR) : toWallClock(item.end);
+  const withDefaultTime = (dateTime: string): WallClock => `${getDatePart(dateTime)}T${DEFAULT_START_TIME}`;
+  const start = allDay ? withDefaultTime(item.start) : toWallClock(item.start);
+  const end = allDay ? shiftByMinutes(withDefaultTime(item.end), MINUTES_PER_HOUR) : toWallClock(item.end);
   return { ...getNewItemValues(start), title, end, allDay, category, notes, closed };
 }
 
@@ -115,10 +117,7 @@ export function toItemFields({ title, category, notes, closed, ...times }: ItemF
 }
 
 /** Returns the fields that differ. The times are sent together, since each is valid only with the others. */
-export function getChanges(before: ItemFields, after: ItemFields): ScheduleItemUpdate {
-  const changes: ScheduleItemUpdate = Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => before[name as keyof ItemFields] !== value),
-  );
-  const isMoved = 'start' in changes || 'end' in changes || 'allDay' in changes;
-  return isMoved ? { ...changes, ...normalizeTimes(after) } : changes;
+export function toItemUpdate(before: ItemFields, after: ItemFields): ScheduleItemUpdate {
+  const changes = pickChangedFields(before, after);
+  return hasTimeChange(changes) ? { ...changes, ...normalizeTimes(after) } : changes;
 }

@@ -19,7 +19,7 @@ import { getDatePart } from '../../../utils/calendarDates';
 import type { ScopeQuestion } from './components/ScopeSheet';
 import {
   createItemSchema,
-  getChanges,
+  toItemUpdate,
   getItemValues,
   getNewItemValues,
   type ItemFormValues,
@@ -59,7 +59,7 @@ export function useItemEditor(params: StaffStackParamList['ScheduleItemEdit']): 
         buildCreateItemRequest({ ...fields, repeatUntil: values.repeats ? values.repeatUntil : null }),
       );
     }
-    const changes = getChanges(toItemFields(defaultValues), fields);
+    const changes = toItemUpdate(toItemFields(defaultValues), fields);
     if (Object.keys(changes).length === 0) return closeScreen();
     if (item.seriesId === null) return submitAndClose(buildUpdateItemRequest(item, changes, 'this'));
     setScopeQuestion({

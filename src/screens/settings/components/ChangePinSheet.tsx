@@ -9,8 +9,7 @@ import { Button, FormTextField, Sheet, showToast } from '../../../components/ui'
 import { useOnlineSubmit } from '../../../hooks/useOnlineSubmit';
 import { changePin } from '../../../services/api/school';
 import { setSchool } from '../../../store/schoolStore';
-import { createPasswordSchema } from '../../../utils/credentialSchemas';
-import { createPinSchema } from '../schoolForm';
+import { createPasswordSchema, createPinSchema } from '../../../utils/credentialSchemas';
 
 export function ChangePinSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

@@ -6,8 +6,7 @@ import { StatCard } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import type { StudentResponse, StudentStatistics } from '../../../services/api/schema';
 import { spacing } from '../../../styles/theme';
-
-const NO_VALUE = '–';
+import { MISSING_VALUE } from '../../../utils/text';
 
 interface StudentStatsProps {
   student: StudentResponse;
@@ -23,11 +22,11 @@ export function StudentStats({ student, statistics }: StudentStatsProps): ReactE
   return (
     <View style={styles.row}>
       <StatCard tone="warning" label={t('stats.points')} value={student.pointsTotal} />
-      <StatCard tone="primary" label={t('stats.arrivals')} value={arrivalCount ?? NO_VALUE} />
+      <StatCard tone="primary" label={t('stats.arrivals')} value={arrivalCount ?? MISSING_VALUE} />
       <StatCard
         tone="success"
         label={t('stats.arrivedToday')}
-        value={arrivedAt ? formatTime(arrivedAt) : NO_VALUE}
+        value={arrivedAt ? formatTime(arrivedAt) : MISSING_VALUE}
       />
     </View>
   );

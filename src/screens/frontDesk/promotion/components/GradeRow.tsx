@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ListRow, OptionSheet, TextField } from '../../../../components/ui';
 import { spacing, type Tone } from '../../../../styles/theme';
+import { MAX_GRADE_LENGTH } from '../../../../utils/grades';
 import { OUTCOMES, type DecidedGroup, type Decision } from '../promotionPlan';
 
-const MAX_GRADE_LENGTH = 50;
 const OUTCOME_TONES: Record<(typeof OUTCOMES)[number], Tone> = {
   promote: 'primary',
   keep: 'neutral',
