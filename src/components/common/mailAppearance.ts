@@ -1,6 +1,7 @@
 import type { DeliveryStatus, MessageKind } from '../../services/api/schema';
 import type { Tone } from '../../styles/theme';
 import type { IconName } from '../ui';
+import { EVENT_APPEARANCE } from './eventAppearance';
 
 export const STATUS_TONES: Record<DeliveryStatus, Tone> = {
   queued: 'primary',
@@ -11,8 +12,8 @@ export const STATUS_TONES: Record<DeliveryStatus, Tone> = {
 };
 
 export const KIND_AVATARS: Record<MessageKind, { icon: IconName; tone: Tone }> = {
-  arrival: { icon: 'sign-in-alt', tone: 'success' },
-  departure: { icon: 'sign-out-alt', tone: 'primary' },
+  arrival: EVENT_APPEARANCE.arrive,
+  departure: EVENT_APPEARANCE.leave,
   broadcast: { icon: 'bullhorn', tone: 'primary' },
   praise: { icon: 'heart', tone: 'warning' },
   test: { icon: 'paper-plane', tone: 'neutral' },

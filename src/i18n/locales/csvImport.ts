@@ -36,7 +36,6 @@ export const csvImport = defineLocale({
     assignTitle: '「{{header}}」の列',
     showAll: 'すべて表示（{{count, number}}件）',
     rowNumber: '{{row}}行目',
-    studentNo: 'No. {{studentNo}}',
     renamesTitle: '名前が違う生徒',
     renamesHint:
       '同じ生徒の名前が変わったときだけオンにしてください。別の生徒に番号を使い回すと、前の生徒の保護者にメールが届きます。その場合は、前の生徒の番号を先に変更してください。',
@@ -99,7 +98,6 @@ export const csvImport = defineLocale({
     assignTitle: 'Column “{{header}}”',
     showAll: 'Show all {{count, number}}',
     rowNumber: 'Row {{row}}',
-    studentNo: 'No. {{studentNo}}',
     renamesTitle: 'Names that differ',
     renamesHint:
       "Turn one on only if the same student's name has changed. If the number now belongs to another child, the previous family would get that child's mail: change the previous student's number first.",

@@ -2,6 +2,7 @@ import { unparse } from 'papaparse';
 
 import { i18n } from '../../i18n';
 import type { CsvField, ImportColumn, ImportResult, ImportRowError } from '../../services/api/schema';
+import { formatStudentNo } from '../../utils/studentLabels';
 
 /** What a spreadsheet would evaluate. The server removes the apostrophe that papaparse puts before it. */
 const FORMULA_PATTERN = /^(?:[=@\t\r]|[+-](?!\d+$))/;
@@ -26,7 +27,7 @@ export function getRowTitle(error: ImportRowError, columns: ImportColumn[]): str
   return (
     readCell(error, columns, 'name') ||
     readCell(error, columns, 'title') ||
-    (studentNo && i18n.t('studentNo', { ns: 'csvImport', studentNo })) ||
+    (studentNo && formatStudentNo(studentNo)) ||
     (error.cells.find((cell) => cell.trim()) ?? '')
   );
 }

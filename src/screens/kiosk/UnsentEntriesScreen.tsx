@@ -21,6 +21,7 @@ import { isWaiting, type QueueEntry } from '../../services/sync/queueEntry';
 import { deleteUnreadableRows, useQueueStore } from '../../store/queueStore';
 import { findStudent } from '../../store/rosterStore';
 import { sizes, spacing } from '../../styles/theme';
+import { formatGradeAndNumber } from '../../utils/studentLabels';
 import { getEntryKind, UnsentEntryCard } from './components/UnsentEntryCard';
 
 type Row = QueueEntry | 'failedSection' | 'waitingSection';
@@ -135,10 +136,10 @@ export function UnsentEntriesScreen(): ReactElement {
       {entryToReassign && (
         <OptionSheet
           title={t('unsent.reassignTitle')}
-          options={students.map(({ id, name, reading, grade, studentNo }) => ({
-            value: id,
-            label: name,
-            description: [reading, grade, studentNo].filter(Boolean).join(' ・ '),
+          options={students.map((student) => ({
+            value: student.id,
+            label: student.name,
+            description: [student.reading, formatGradeAndNumber(student)].filter(Boolean).join('・'),
           }))}
           onChange={(studentId) => reassign(entryToReassign, studentId).catch(showStorageError)}
           onClose={() => setEntryToReassign(null)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedScreen } from '../../components/common/SegmentedScreen';
 import { Button } from '../../components/ui';
+import { useActiveStudents } from '../../hooks/useActiveStudents';
 import { useLayout } from '../../hooks/useLayout';
 import type { TabScreenProps } from '../../navigation/types';
 import { useRosterStore } from '../../store/rosterStore';
@@ -15,10 +16,10 @@ const SEGMENTS = ['roster', 'today'] as const;
 export function StudentsScreen({ navigation, route }: TabScreenProps<'Students'>): ReactElement {
   const { t } = useTranslation('students');
   const { isTablet } = useLayout();
-  const students = useRosterStore((state) => state.students);
+
   const segment = route.params?.segment ?? 'roster';
-  const hasStudents = students.length > 0;
-  const activeCount = students.filter(({ active }) => active).length;
+  const hasStudents = useRosterStore((state) => state.students.length > 0);
+  const activeCount = useActiveStudents().length;
 
   function openStudent(studentId: string): void {
     if (isTablet) navigation.setParams({ studentId });

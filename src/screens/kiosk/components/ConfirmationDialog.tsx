@@ -10,6 +10,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { usePreferencesStore } from '../../../store/preferencesStore';
 import { colors, radius, spacing, tones } from '../../../styles/theme';
 import { SECOND_MS } from '../../../utils/dates';
+import { formatStudentNo } from '../../../utils/studentLabels';
 import type { Tap } from '../useCheckIn';
 import { CountdownRing } from './CountdownRing';
 
@@ -39,8 +40,7 @@ export function ConfirmationDialog({
   const restartCountdown = useIdleTimeout(isOneTap ? onConfirm : onCancel, COUNTDOWN_MS);
   useEffect(restartCountdown, [restartCountdown, type]);
 
-  const numberText =
-    hasNamesake && student.studentNo ? t('studentNo', { studentNo: student.studentNo }) : null;
+  const numberText = hasNamesake && student.studentNo ? formatStudentNo(student.studentNo) : null;
   const details = [student.reading, student.grade, numberText].filter(Boolean).join(' ・ ');
   const buttonStyle = [styles.button, isTablet && styles.tabletButton];
 

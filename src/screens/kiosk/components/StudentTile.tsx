@@ -7,6 +7,7 @@ import { useDates } from '../../../hooks/useDates';
 import { useLayout } from '../../../hooks/useLayout';
 import type { StudentResponse } from '../../../services/api/schema';
 import { colors, radius, shadows, spacing } from '../../../styles/theme';
+import { formatStudentNo } from '../../../utils/studentLabels';
 
 export const TILE_HEIGHT = 136;
 export const TILE_MARGIN = 6;
@@ -39,7 +40,7 @@ export const StudentTile = memo(function StudentTile({
   const { t } = useTranslation('kiosk');
   const { isTablet, width } = useLayout();
   const { formatTime } = useDates();
-  const numberText = studentNo ? t('studentNo', { studentNo }) : null;
+  const numberText = studentNo ? formatStudentNo(studentNo) : null;
   const isPresent = presenceSince !== null;
   const stateText = isPresent ? `${t('present')} ${formatTime(presenceSince)}` : t('absent');
   const secondaryColor = isPresent ? colors.textSecondary : colors.textMuted;

@@ -1,6 +1,4 @@
 import type { StudentResponse } from '../../../services/api/schema';
-import { normalizeForSearch } from '../../../utils/kana';
-import { searchStudents } from '../../../utils/studentSearch';
 
 export interface ChosenRecipient {
   studentId: string;
@@ -18,15 +16,4 @@ export function listChosenRecipients(students: StudentResponse[], guardianIds: s
     const label = chosen.length === guardians.length ? name : `${name} (${guardianNames})`;
     return { studentId: id, label, guardianIds: chosen.map((guardian) => guardian.id) };
   });
-}
-
-/** Returns the students who match `query` themselves or through a guardian's name or address. */
-export function searchRecipients(students: StudentResponse[], query: string): StudentResponse[] {
-  const matches = new Set(searchStudents(students, query));
-  const text = normalizeForSearch(query);
-  return students.filter(
-    (student) =>
-      matches.has(student) ||
-      student.guardians.some(({ name, email }) => normalizeForSearch(name + email).includes(text)),
-  );
 }

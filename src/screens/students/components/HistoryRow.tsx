@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EVENT_APPEARANCE } from '../../../components/common/eventAppearance';
+import { STATUS_TONES } from '../../../components/common/mailAppearance';
 import { Avatar, Badge, Divider, ListRow, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
-import type { DeliveryStatus, HistoryEvent, HistoryPoints } from '../../../services/api/schema';
+import type { HistoryEvent, HistoryPoints } from '../../../services/api/schema';
 import type { HistoryItem } from '../../../services/api/students';
-import { colors, radius, spacing, type Tone } from '../../../styles/theme';
+import { colors, radius, spacing } from '../../../styles/theme';
 import { MINUTES_PER_HOUR } from '../../../utils/calendarDates';
-
-const mailTones: Record<DeliveryStatus, Tone> = {
-  queued: 'primary',
-  sent: 'success',
-  failed: 'warning',
-  bounced: 'danger',
-  cancelled: 'neutral',
-};
 
 interface HistoryRowProps {
   item: HistoryItem;
@@ -70,9 +64,7 @@ function EventRow({ item, timeLabel, onPress }: RowContentProps<HistoryEvent>): 
   return (
     <ListRow
       title={t(`history.${type}`)}
-      leading={
-        type === 'arrive' ? <Avatar icon="sign-in-alt" tone="success" /> : <Avatar icon="sign-out-alt" />
-      }
+      leading={<Avatar {...EVENT_APPEARANCE[type]} />}
       subtitle={
         <View style={styles.details}>
           {details.map((detail, index) => (
@@ -87,7 +79,9 @@ function EventRow({ item, timeLabel, onPress }: RowContentProps<HistoryEvent>): 
           )}
         </View>
       }
-      trailing={mailStatus && <Badge tone={mailTones[mailStatus]} label={t(`history.mail.${mailStatus}`)} />}
+      trailing={
+        mailStatus && <Badge tone={STATUS_TONES[mailStatus]} label={t(`history.mail.${mailStatus}`)} />
+      }
       onPress={onPress}
     />
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, IconButton, Text } from '../../../components/ui';
 import type { StudentResponse } from '../../../services/api/schema';
 import { colors, spacing } from '../../../styles/theme';
+import { formatGradeAndNumber } from '../../../utils/studentLabels';
 
 interface StudentHeaderProps {
   student: StudentResponse;
@@ -17,13 +18,8 @@ interface StudentHeaderProps {
 export function StudentHeader({ student, isWide, onAddPoints }: StudentHeaderProps): ReactElement {
   const { t } = useTranslation(['studentDetail', 'students']);
   const navigation = useNavigation();
-  const { id: studentId, name, reading, grade, studentNo, active } = student;
-  const details = [
-    reading,
-    grade,
-    studentNo && t('students:studentNo', { studentNo }),
-    !active && t('students:inactive'),
-  ].filter(Boolean);
+  const { id: studentId, name, reading, active } = student;
+  const details = [reading, formatGradeAndNumber(student), !active && t('students:inactive')].filter(Boolean);
 
   function composePraise(): void {
     const params = { compose: { kind: 'praise' as const, studentIds: [studentId] } };

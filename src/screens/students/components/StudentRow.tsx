@@ -6,6 +6,7 @@ import { Avatar, Badge, Icon, type IconName, ListRow, Text } from '../../../comp
 import { useDates } from '../../../hooks/useDates';
 import type { DecliningStudent, StudentResponse } from '../../../services/api/schema';
 import { colors, spacing } from '../../../styles/theme';
+import { formatGradeAndNumber } from '../../../utils/studentLabels';
 import { hasBouncedAddress } from '../rosterView';
 
 interface StudentRowProps {
@@ -19,8 +20,7 @@ interface StudentRowProps {
 export function StudentRow({ student, decline, isSelected, onPress }: StudentRowProps): ReactElement {
   const { t } = useTranslation('students');
   const detailColor = isSelected ? colors.textSecondary : colors.textMuted;
-  const labels = [student.grade, student.studentNo && t('studentNo', { studentNo: student.studentNo })];
-  const prefix = labels.filter(Boolean).join('・');
+  const prefix = formatGradeAndNumber(student);
 
   return (
     <View>

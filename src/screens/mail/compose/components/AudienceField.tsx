@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Field, SegmentedControl, Text } from '../../../../components/ui';
+import { useActiveStudents } from '../../../../hooks/useActiveStudents';
 import { useRosterStore } from '../../../../store/rosterStore';
 import { spacing } from '../../../../styles/theme';
 import { listGrades } from '../../../../utils/grades';
@@ -20,7 +21,8 @@ export function AudienceField(): ReactElement {
   const { field, fieldState } = useController<Draft, 'audience'>({ name: 'audience' });
   const { type, grade, guardianIds } = field.value;
   const students = useRosterStore((state) => state.students);
-  const grades = useMemo(() => listGrades(students.filter((student) => student.active)), [students]);
+  const activeStudents = useActiveStudents();
+  const grades = useMemo(() => listGrades(activeStudents), [activeStudents]);
   const recipients = useMemo(() => listChosenRecipients(students, guardianIds), [students, guardianIds]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

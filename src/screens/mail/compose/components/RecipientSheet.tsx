@@ -11,7 +11,7 @@ import type { StudentResponse } from '../../../../services/api/schema';
 import { spacing } from '../../../../styles/theme';
 import { getSelectionState, toggleIds } from '../../../../utils/selection';
 import { formatGradeAndNumber } from '../../../../utils/studentLabels';
-import { searchRecipients } from '../recipients';
+import { searchStudentsAndGuardians } from '../../../../utils/studentSearch';
 
 interface RecipientSheetProps {
   guardianIds: string[];
@@ -24,7 +24,7 @@ export function RecipientSheet({ guardianIds, onChange, onClose }: RecipientShee
   const { gutter } = useLayout();
   const students = useActiveStudents();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchRecipients(students, query), [students, query]);
+  const matches = useMemo(() => searchStudentsAndGuardians(students, query), [students, query]);
 
   function renderCheckbox(ids: string[], content: ReactElement): ReactElement {
     return (
