@@ -5,12 +5,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles/theme';
 import { Screen, SegmentedControl } from '../ui';
 
-const HEADER_SEGMENT_WIDTH = 130;
-
 interface SegmentedScreenProps<Segment extends string> extends ComponentProps<typeof Screen> {
   segments: { value: Segment; label: string }[];
   segment: Segment;
   onSegmentChange: (segment: Segment) => void;
+  /** The width of one segment in a tablet's header. */
+  segmentWidth?: number;
 }
 
 /** A Screen whose segmented control is in the header on a tablet, and above the content on a phone. */
@@ -18,6 +18,7 @@ export function SegmentedScreen<Segment extends string>({
   segments,
   segment,
   onSegmentChange,
+  segmentWidth = 130,
   actions,
   children,
   ...screenProps
@@ -28,7 +29,7 @@ export function SegmentedScreen<Segment extends string>({
       options={segments}
       value={segment}
       onChange={onSegmentChange}
-      style={isTablet ? { width: segments.length * HEADER_SEGMENT_WIDTH } : styles.aboveContent}
+      style={isTablet ? { width: segments.length * segmentWidth } : styles.aboveContent}
     />
   );
   return (

@@ -20,6 +20,6 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xl },
-  column: { gap: spacing.lg },
+  column: { gap: spacing.xl },
   tabletColumn: { flex: 1 },
 });

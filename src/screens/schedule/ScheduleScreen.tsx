@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Fab, IconButton, Screen, SegmentedControl, showToast } from '../../components/ui';
+import { SegmentedScreen } from '../../components/common/SegmentedScreen';
+import { Button, Fab, IconButton, showToast } from '../../components/ui';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useDates } from '../../hooks/useDates';
 import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../styles/theme';
 import { type CalendarDate, getDatePart, toWallClock } from '../../utils/calendarDates';
 import { toZonedWallClock } from '../../utils/dates';
 import { LoadErrorBanner } from './components/LoadErrorBanner';
@@ -51,17 +51,8 @@ export function ScheduleScreen(): ReactElement {
       navigation.navigate('ScheduleItemEdit', { start }),
   };
 
-  const viewSelector = (
-    <SegmentedControl
-      options={SCHEDULE_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-      value={view}
-      onChange={setView}
-      style={isTablet ? styles.headerSelector : styles.pageSelector}
-    />
-  );
   const actions = (
     <>
-      {isTablet && viewSelector}
       <IconButton
         icon="file-import"
         label={t('importCsv')}
@@ -74,21 +65,23 @@ export function ScheduleScreen(): ReactElement {
   const hasErrorPage = view === 'upcoming' && schedule.status === 'failed' && schedule.items.length === 0;
   const ViewComponent = viewComponents[view];
   return (
-    <Screen title={t('title')} actions={actions}>
+    <SegmentedScreen
+      title={t('title')}
+      actions={actions}
+      segments={SCHEDULE_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+      segment={view}
+      onSegmentChange={setView}
+      segmentWidth={85}
+    >
       <ScheduleContext value={context}>
-        {!isTablet && viewSelector}
         {!hasErrorPage && <LoadErrorBanner />}
         <View style={styles.view}>
           <ViewComponent />
         </View>
       </ScheduleContext>
       {!isTablet && <Fab label={t('add')} onPress={context.addItem} />}
-    </Screen>
+    </SegmentedScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  headerSelector: { width: 340, marginRight: spacing.sm },
-  pageSelector: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
-  view: { flex: 1 },
-});
+const styles = StyleSheet.create({ view: { flex: 1 } });

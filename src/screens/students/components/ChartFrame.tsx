@@ -5,7 +5,7 @@ import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 import { VictoryChart } from 'victory-native/lib/components/victory-chart';
 
 import { Text } from '../../../components/ui';
-import { useElementWidth } from '../../../hooks/useElementWidth';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { colors, fonts, spacing } from '../../../styles/theme';
 import { getValueTicks } from '../chartScales';
 
@@ -40,7 +40,7 @@ export function ChartFrame({
   formatXTick,
   children,
 }: ChartFrameProps): ReactElement {
-  const { width, onLayout } = useElementWidth();
+  const { width, onLayout } = useMeasuredSize();
   const yTicks = getValueTicks(values);
   const left = Math.max(...yTicks.map((tick) => String(tick).length)) * DIGIT_WIDTH + spacing.sm;
 

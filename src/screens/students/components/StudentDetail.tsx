@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, SectionTitle } from '../../../components/ui';
-import { useElementWidth } from '../../../hooks/useElementWidth';
 import { useLayout } from '../../../hooks/useLayout';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useToday } from '../../../hooks/useToday';
 import type { StudentResponse } from '../../../services/api/schema';
@@ -26,7 +26,7 @@ const WIDE_LAYOUT_MIN_WIDTH = 680;
 export function StudentDetail({ student }: { student: StudentResponse }): ReactElement {
   const { t } = useTranslation('studentDetail');
   const { gutter } = useLayout();
-  const { width, onLayout } = useElementWidth();
+  const { width, onLayout } = useMeasuredSize();
   const { isSaved, statistics, history } = useStudentActivity(student.id);
   const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
   const refreshProps = usePullToRefresh(() =>
