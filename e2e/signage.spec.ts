@@ -4,10 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: viewports.tablet });
 
-test('acceptance check 10: without an address, Signage shows the clock and schedule and asks for it', async ({
-  app,
-  account,
-}) => {
+test('without an address, Signage shows the clock and schedule and asks for it', async ({ app, account }) => {
   await createOngoingItem(account, 'Winter course', 'Call the Sato family');
   await openSignage(app, account);
 

@@ -13,7 +13,7 @@ async function getLineHeights(app: App): Promise<number[]> {
   return [...new Set(Array.from(vertices, ([, y]) => -Number(y)))];
 }
 
-test('acceptance check 6: manual points raise the total and draw a step', async ({ app, account }) => {
+test('manual points raise the total and draw a step', async ({ app, account }) => {
   const student = await account.createStudent({ name: 'Test A' });
   await openStudent(app, account, 'Test A');
   await expect(app.page.getByRole('img', { name: 'No points yet' })).toBeVisible();

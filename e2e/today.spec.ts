@@ -17,12 +17,12 @@ test('Today shows who is in, has left, is expected, and did not check out yester
 }) => {
   const present = await account.createStudent({ name: 'Aoki' });
   const departed = await account.createStudent({ name: 'Baba' });
-  const forgetful = await account.createStudent({ name: 'Chiba' });
+  const withoutCheckOut = await account.createStudent({ name: 'Chiba' });
   await account.createStudent({ name: 'Doi', expectedDays: createExpectedDays(timeZone, 90) });
   await postEvent(account, present, 'arrive');
   await postEvent(account, departed, 'arrive', new Date(Date.now() - HOUR_MS));
   await postEvent(account, departed, 'leave');
-  await postEvent(account, forgetful, 'arrive', new Date(Date.now() - 24 * HOUR_MS));
+  await postEvent(account, withoutCheckOut, 'arrive', new Date(Date.now() - 24 * HOUR_MS));
 
   await openToday(app, account);
 

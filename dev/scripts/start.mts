@@ -2,9 +2,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createInterface } from 'node:readline';
 
-import { expoCliPath, exitWithMessage, rootDirectory } from './environment.mts';
-import { startDevServer } from './server-process.mts';
+import {
+  expoCliPath,
+  exitWithMessage,
+  requirePython,
+  rootDirectory,
+  serverDirectory,
+} from './environment.mts';
 
 const API_PORT = 8000;
 
@@ -28,11 +34,23 @@ process.on('SIGINT', stopChildren);
 process.on('SIGTERM', stopChildren);
 
 // The server binds every interface so that a phone on the same network can reach it.
-const server = startDevServer(['--host', '0.0.0.0', '--port', String(API_PORT)]);
-server.child.stdout.pipe(process.stdout);
-superviseChild(server.child);
+const serverArguments = ['-u', '-m', 'dev', '--host', '0.0.0.0', '--port', String(API_PORT)];
+const server = spawn(requirePython(), serverArguments, {
+  cwd: serverDirectory,
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
+server.stdout.pipe(process.stdout);
+superviseChild(server);
 
-if (await server.isReady) {
+// A server that exits first has reported the cause on standard error.
+const isServerReady = await new Promise<boolean>((resolve) => {
+  createInterface(server.stdout).on('line', (line) => {
+    if (/ready/i.test(line)) resolve(true);
+  });
+  server.on('exit', () => resolve(false));
+});
+
+if (isServerReady) {
   const expoArguments = [expoCliPath, 'start', 'dev', ...process.argv.slice(2)];
   superviseChild(spawn(process.execPath, expoArguments, { cwd: rootDirectory, stdio: 'inherit' }));
 }

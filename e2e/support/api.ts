@@ -7,7 +7,7 @@ import type { SchoolCreate, StudentCreate, StudentResponse } from '../../src/ser
 export const PASSWORD = 'correct-horse-battery';
 export const PIN = '1234';
 
-export interface SinkMail {
+interface SinkMail {
   to: string;
   from: string;
   replyTo: string | null;

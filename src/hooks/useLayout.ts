@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '../styles/theme';
 
-export interface Layout {
+interface Layout {
   width: number;
   height: number;
   isTablet: boolean;

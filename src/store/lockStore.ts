@@ -18,7 +18,6 @@ const lockSchema = z.object({
 });
 
 type LockState = z.infer<typeof lockSchema>;
-export type LockMode = LockState['mode'];
 
 const NO_FAILED_ATTEMPTS = { failedAttemptCount: 0, lockedOutUntil: 0 };
 const storedLock = createStoredValue('lock', lockSchema);

@@ -9,7 +9,7 @@ const preferencesSchema = z.object({
 });
 
 /** Settings of this device. They are not sent to the server and survive a sign-out. */
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 const storedPreferences = createStoredValue('preferences', preferencesSchema);

@@ -1,7 +1,7 @@
 import { schedule } from '../i18n/locales/schedule';
 import { categoryColors } from '../styles/theme';
 
-export type CategoryColors = (typeof categoryColors)[keyof typeof categoryColors];
+type CategoryColors = (typeof categoryColors)[keyof typeof categoryColors];
 
 const colorsByPreset = {
   lesson: categoryColors.indigo,

@@ -61,7 +61,8 @@ export function toZonedWallClock(instant: Instant, timeZone: string): string {
 /** Returns the instant at which clocks in `timeZone` show `wallClock` (`YYYY-MM-DDTHH:mm`, seconds optional). */
 export function fromZonedWallClock(wallClock: string, timeZone: string): Date {
   const wallClockMs = Date.parse(`${wallClock}Z`);
-  const getOffsetMs = (epochMs: number) => Date.parse(`${toZonedWallClock(epochMs, timeZone)}Z`) - epochMs;
+  const getOffsetMs = (epochMs: number): number =>
+    Date.parse(`${toZonedWallClock(epochMs, timeZone)}Z`) - epochMs;
   // The second lookup corrects the offset next to a daylight saving transition.
   return new Date(wallClockMs - getOffsetMs(wallClockMs - getOffsetMs(wallClockMs)));
 }

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { colors, fonts, typography } from '../../styles/theme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: keyof typeof typography;
   color?: string;
   muted?: boolean;

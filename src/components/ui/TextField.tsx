@@ -17,7 +17,7 @@ const inputPropsByKind = {
   pin: { ...verbatimInput, inputMode: 'numeric', maxLength: 4, autoComplete: 'off' },
 } as const;
 
-export type TextFieldProps = FieldProps &
+type TextFieldProps = FieldProps &
   Omit<InputProps, 'isInvalid'> & {
     /** Selects the keyboard. `password` and `pin` also mask the text. */
     kind?: keyof typeof inputPropsByKind;

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'reac
 
 import { opacity } from '../../styles/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: ViewProps['style'] };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: ViewProps['style'] };
 
 /** A Pressable with the button role and the app's pressed and disabled states. */
 export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {

@@ -22,7 +22,6 @@ export { SearchField } from './SearchField';
 export { Section, SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
 export { OptionSheet, Select, type SelectOption } from './Select';
-export { SettingRow } from './SettingRow';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { SplitView } from './SplitView';

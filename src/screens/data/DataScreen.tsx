@@ -15,7 +15,7 @@ export function DataScreen({ navigation }: StaffScreenProps<'Data'>): ReactEleme
   const { t } = useTranslation(['data', 'common']);
   const counts = useDatasetCounts();
   const [datasetToReset, setDatasetToReset] = useState<Dataset | null>(null);
-  const refetchCounts = () => void counts.refetch();
+  const refetchCounts = (): void => void counts.refetch();
 
   const transferSection = (
     <Section title={t('transferTitle')}>

@@ -27,7 +27,8 @@ import { getEntryKind, UnsentEntryCard } from './components/UnsentEntryCard';
 type Row = QueueEntry | 'failedSection' | 'waitingSection';
 
 function buildRows(entries: QueueEntry[]): Row[] {
-  const buildSection = (title: Row, items: QueueEntry[]) => (items.length > 0 ? [title, ...items] : []);
+  const buildSection = (title: Row, items: QueueEntry[]): Row[] =>
+    items.length > 0 ? [title, ...items] : [];
   return [
     ...buildSection(
       'failedSection',

@@ -1,7 +1,7 @@
 import type { StudentResponse } from '../../services/api/schema';
 import { getInitial, type Initial, INITIALS } from '../../utils/kana';
 
-export interface KioskRoster {
+interface KioskRoster {
   /** In the order of the letter bar. */
   activeStudents: StudentResponse[];
   studentsByInitial: Map<Initial, StudentResponse[]>;

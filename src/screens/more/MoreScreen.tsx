@@ -15,8 +15,9 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
   const schoolName = useSchoolStore((state) => state.school?.name);
   const email = useAuthStore((state) => state.account?.email);
 
-  const getTexts = (name: 'data' | 'weatherNews' | 'settings' | 'inquiry' | 'manual') =>
-    t(name, { returnObjects: true });
+  const getTexts = (
+    name: 'data' | 'weatherNews' | 'settings' | 'inquiry' | 'manual',
+  ): Pick<MenuEntry, 'title' | 'description'> => t(name, { returnObjects: true });
   const entries: MenuEntry[] = [
     { ...getTexts('data'), icon: 'database', tone: 'success', onPress: () => navigation.navigate('Data') },
     {

@@ -7,7 +7,7 @@ const MIN_TIME_RANGE_MS = 7 * DAY_MS;
 // The share of the time axis on each side of the data, which makes the first and last steps visible.
 const TIME_MARGIN = 0.06;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

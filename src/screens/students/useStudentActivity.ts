@@ -6,7 +6,7 @@ import type { StudentStatistics } from '../../services/api/schema';
 import { fetchStudentHistory, fetchStudentStatistics, type HistoryItem } from '../../services/api/students';
 import { useRosterStore } from '../../store/rosterStore';
 
-export interface StudentActivity {
+interface StudentActivity {
   /** False while the request that creates the student is still in the queue. Neither query runs then. */
   isSaved: boolean;
   statistics: UseQueryResult<StudentStatistics>;

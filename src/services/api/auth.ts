@@ -9,7 +9,7 @@ import type {
 } from './schema';
 
 /** What a mailed code authorizes. Both purposes have the same two requests. */
-export type CodePurpose = 'reset-password' | 'signup';
+type CodePurpose = 'reset-password' | 'signup';
 
 async function requestToken(path: string, body: object): Promise<string> {
   return (await apiClient.post<TokenResponse>(path, body)).data.accessToken;

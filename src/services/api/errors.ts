@@ -1,7 +1,7 @@
 import type { ErrorCode } from './schema';
 
 /** Failures that have no API error code: no API response arrived, or the device could not store the request. */
-export type ClientErrorCode = 'network_error' | 'storage_error' | 'entry_expired' | 'unknown_error';
+type ClientErrorCode = 'network_error' | 'storage_error' | 'entry_expired' | 'unknown_error';
 
 export type ApiErrorCode = ErrorCode | ClientErrorCode;
 

@@ -8,7 +8,7 @@ export function serializeValue(data: unknown): string {
 }
 
 /** Returns the data of a `serializeValue` result, or null if it is absent, of another version or invalid. */
-export function parseValue<T>(text: string | null, schema: z.ZodType<T>): T | null {
+function parseValue<T>(text: string | null, schema: z.ZodType<T>): T | null {
   if (text === null) return null;
   try {
     return schema.parse(

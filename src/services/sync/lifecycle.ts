@@ -33,7 +33,7 @@ export async function startApp({ apiUrl, secureStorage, pushGateway }: AppOption
   await Promise.all([loadPreferences(), loadLock(), restoreSession()]);
 
   let stopSync: (() => void) | undefined;
-  const restartSync = () => {
+  const restartSync = (): void => {
     stopSync?.();
     const { token } = useAuthStore.getState();
     stopSync = token ? startSync(token, pushGateway) : undefined;
@@ -49,7 +49,8 @@ export async function startApp({ apiUrl, secureStorage, pushGateway }: AppOption
 
 function startSync(token: string, pushGateway: PushGateway): () => void {
   // The server accepts a subscription only once the account has a school.
-  const register = () => (useSchoolStore.getState().school ? pushGateway.register(token) : undefined);
+  const register = (): (() => void) | undefined =>
+    useSchoolStore.getState().school ? pushGateway.register(token) : undefined;
   let unregister = register();
 
   const maintenanceTimer = setInterval(() => {

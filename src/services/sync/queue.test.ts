@@ -112,11 +112,11 @@ describe('retries', () => {
   });
 
   test('an entry that keeps giving 500 on a healthy server goes to the staff list, and the queue goes on', async () => {
-    stubApi(({ path }) => (path === '/poison' ? createErrorResponse(500, 'internal_error') : SAVED));
-    await enqueueRequest(createRequest('/poison'));
+    stubApi(({ path }) => (path === '/failing' ? createErrorResponse(500, 'internal_error') : SAVED));
+    await enqueueRequest(createRequest('/failing'));
     await enqueueRequest(createRequest('/next'));
     await advanceMinutes(5);
-    expect(getEntries()).toMatchObject([{ request: { path: '/poison' }, failureCode: 'internal_error' }]);
+    expect(getEntries()).toMatchObject([{ request: { path: '/failing' }, failureCode: 'internal_error' }]);
   });
 
   test('a duplicate-window 409 completes the entry', async () => {

@@ -23,7 +23,7 @@ export function submitRequest<TResponse>(
   const entryId = randomUUID();
   return new Promise((resolve) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const onResult = (result: SubmitResult) => {
+    const onResult = (result: SubmitResult): void => {
       clearTimeout(timer);
       entryObservers.delete(entryId);
       resolve(result as SubmitResult<TResponse>);

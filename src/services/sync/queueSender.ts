@@ -14,7 +14,7 @@ const MAX_SERVER_ERROR_COUNT = 5;
 export type SubmitResult<TResponse = unknown> =
   { status: 'saved'; data: TResponse } | { status: 'waiting' } | { status: 'refused'; error: ApiError };
 
-export interface EntryObserver {
+interface EntryObserver {
   onResult: (result: SubmitResult) => void;
   /** Whether the user sees a refusal now. If so, the entry is deleted instead of going to the staff list. */
   isVisible: () => boolean;

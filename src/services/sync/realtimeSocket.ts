@@ -27,7 +27,7 @@ interface RealtimeOptions {
   onDisconnect: () => void;
 }
 
-export interface RealtimeSocket {
+interface RealtimeSocket {
   /** Sends nothing while the socket is not open. */
   send: (frame: object) => void;
   close: () => void;

@@ -17,8 +17,10 @@ interface ColumnListProps {
 export function ColumnList({ columns, assignableFields, disabled, onAssign }: ColumnListProps): ReactElement {
   const { t } = useTranslation(['csvImport', 'csvFields']);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const getHeader = (index: number) => columns[index]?.header || t('untitledColumn', { number: index + 1 });
-  const getLabel = (field: CsvField | null) => (field ? t(`csvFields:${field}.label`) : t('unassigned'));
+  const getHeader = (index: number): string =>
+    columns[index]?.header || t('untitledColumn', { number: index + 1 });
+  const getLabel = (field: CsvField | null): string =>
+    field ? t(`csvFields:${field}.label`) : t('unassigned');
 
   return (
     <Section title={t('columnsTitle')}>

@@ -8,7 +8,7 @@ import { spacing } from '../../../styles/theme';
 
 export function ImportCounts({ result }: { result: ImportResult }): ReactElement {
   const { t, i18n } = useTranslation('csvImport');
-  const formatCount = (count: number) => count.toLocaleString(i18n.language);
+  const formatCount = (count: number): string => count.toLocaleString(i18n.language);
   return (
     <View style={styles.counts}>
       <View style={styles.row}>

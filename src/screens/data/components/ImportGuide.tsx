@@ -49,11 +49,11 @@ export function ImportGuide({ dataset, onPickFile }: ImportGuideProps): ReactEle
       <Text muted>{t(`guide.${dataset}`)}</Text>
       <Card divided>
         {(Object.keys(guideFields) as CsvField[]).map((field) => {
-          const need = guideFields[field] ?? 'optional';
+          const requirement = guideFields[field] ?? 'optional';
           return (
             <View key={field} style={styles.row}>
               <Text>{t(`csvFields:${field}.label`)}</Text>
-              {need !== 'optional' && <Badge tone="primary" label={t(need)} />}
+              {requirement !== 'optional' && <Badge tone="primary" label={t(requirement)} />}
               <Text variant="caption" muted style={styles.example}>
                 {t(`csvFields:${field}.example`)}
               </Text>

@@ -10,7 +10,7 @@ export interface Decision {
 
 export type DecidedGroup = PromotionGroup & { decision: Decision };
 
-export interface PromotionPlan {
+interface PromotionPlan {
   gradeChanges: GradeChange[];
   deactivatedStudentIds: string[];
   promotedCount: number;

@@ -30,7 +30,7 @@ export function buildBoard(students: StudentResponse[], today: Today | undefined
     });
   }
 
-  const isOut = ({ student }: BoardEntry) => student.presence === 'out';
+  const isOut = ({ student }: BoardEntry): boolean => student.presence === 'out';
   return {
     present: students
       .filter((student) => student.presence === 'in')

@@ -31,7 +31,7 @@ export function hasText({ subject, body }: Draft): boolean {
   return (subject + body).trim() !== '';
 }
 
-export function isAudienceChosen({ type, grade, guardianIds }: AudienceChoice): boolean {
+function isAudienceChosen({ type, grade, guardianIds }: AudienceChoice): boolean {
   if (type === 'grade') return grade !== '';
   return type === 'all' || guardianIds.length > 0;
 }

@@ -1,6 +1,6 @@
 import type { StudentResponse } from '../../../services/api/schema';
 
-export interface ChosenRecipient {
+interface ChosenRecipient {
   studentId: string;
   /** The student's name, followed by the chosen guardians when only some of them are. */
   label: string;

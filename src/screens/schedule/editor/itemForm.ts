@@ -28,7 +28,7 @@ const DEFAULT_SERIES_WEEKS = 12;
 
 /** `start` and `end` keep their times while `allDay` is on, so that switching it off restores them. */
 export type ItemFormValues = z.infer<ReturnType<typeof createItemSchema>>;
-export type ItemFields = Required<ScheduleItemUpdate>;
+type ItemFields = Required<ScheduleItemUpdate>;
 
 function isYearInRange(dateTime: string): boolean {
   const year = Number(dateTime.split('-')[0]);

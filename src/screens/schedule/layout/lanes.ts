@@ -47,7 +47,7 @@ export function assignLanes<T extends ItemTimes>(items: readonly T[], row: DateR
   });
 }
 
-export interface LimitedLanes<T> {
+interface LimitedLanes<T> {
   visibleBars: LaneBar<T>[];
   hiddenBars: LaneBar<T>[];
 }

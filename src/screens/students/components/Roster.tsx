@@ -21,7 +21,7 @@ export function Roster({ selectedId, onOpenStudent }: RosterProps): ReactElement
   const navigation = useNavigation();
   const { isTablet } = useLayout();
   const { students, status } = useRosterStore();
-  const addStudent = () => navigation.navigate('StudentEdit');
+  const addStudent = (): void => navigation.navigate('StudentEdit');
   const selectedStudent =
     students.find(({ id }) => id === selectedId) ?? students.find(({ active }) => active) ?? students[0];
 

@@ -15,7 +15,7 @@ export function StudentFacts({ student }: { student: StudentResponse }): ReactEl
   const navigation = useNavigation();
   const getWeekdayName = useWeekdayNames();
   const { guardians, expectedDays, notes } = student;
-  const editStudent = () => navigation.navigate('StudentEdit', { studentId: student.id });
+  const editStudent = (): void => navigation.navigate('StudentEdit', { studentId: student.id });
   const bouncedEmails = guardians.filter(({ bouncedAt }) => bouncedAt).map(({ email }) => email);
   const guardianNames = guardians.map(({ name, email, relation }) =>
     relation

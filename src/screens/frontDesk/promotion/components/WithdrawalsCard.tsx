@@ -16,7 +16,7 @@ export function WithdrawalsCard({ studentIds, onChange }: WithdrawalsCardProps):
   const students = useActiveStudents();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const names = students.filter(({ id }) => studentIds.includes(id)).map(({ name }) => name);
-  const closeSheet = () => setIsSheetOpen(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <>
