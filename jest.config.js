@@ -21,4 +21,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 30_000 };
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { createAddress, expect, test } from './support/fixtures';
 import { confirmTap, getSchoolTime, getTile, withPausedClock } from './support/kiosk';
+import { postEvent } from './support/students';
 
 test('a confirmed tap marks the student in, awards a point and mails the guardian', async ({
   app,
@@ -50,20 +49,13 @@ test('a check-in appears on a second device', async ({ app, secondApp, account }
 });
 
 test('two days after an arrival with no check-out, a tap is an arrival', async ({ app, account }) => {
-  const { id } = await account.createStudent({ name: 'Test A' });
-  await account.send('POST', '/events', {
-    id: randomUUID(),
-    studentId: id,
-    type: 'arrive',
-    at: getSchoolTime(-2, '17:00'),
-  });
+  const student = await account.createStudent({ name: 'Test A' });
+  await postEvent(account, student, 'arrive', new Date(getSchoolTime(-2, '17:00')));
   await app.openKiosk(account);
 
   await confirmTap(app, 'Test A', 'arrive');
 
-  await expect
-    .poll(() => account.list(`/events?studentId=${id}`))
-    .toMatchObject([{ type: 'arrive' }, { type: 'arrive' }]);
+  await expect.poll(() => account.list('/events')).toMatchObject([{ type: 'arrive' }, { type: 'arrive' }]);
 });
 
 for (const [time, expectedType] of [
@@ -129,4 +121,15 @@ test('a bounced mail shows as a count while locked, and as an alert after unlock
   await expect(alert).toBeHidden();
   await app.unlock();
   await expect(alert).toBeVisible();
+});
+
+test('a mail alert leads to the outbox', async ({ app, account, sink }) => {
+  const address = createAddress();
+  await sink.setMode(address, 'unknown_recipient');
+  await postEvent(account, await account.createStudent({ name: 'Test A' }, [address]), 'arrive');
+  await app.openStaffTab(account, 'More');
+
+  await app.getButton('View').click();
+
+  await expect(app.getTab('Outbox')).toHaveAttribute('aria-selected', 'true');
 });

@@ -71,14 +71,7 @@ test('a tap whose response is lost is resent and recorded once', async ({ app, a
   const address = createAddress();
   const { id } = await account.createStudent({ name: 'Test A' }, [address]);
   await app.openKiosk(account);
-  await app.page.route(
-    `${getApiUrl()}/events`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await app.dropNextResponse('/events');
   const resend = app.page.waitForResponse(`${getApiUrl()}/events`);
 
   await confirmTap(app, 'Test A', 'arrive');

@@ -71,14 +71,7 @@ test('a promotion whose response is lost is resent and promotes once', async ({ 
   const student = await account.createStudent({ name: 'Aoki', grade: '小5' });
   await app.openStaffTab(account, 'Students');
   await openRosterTool(app, 'promotion');
-  await page.route(
-    `${getApiUrl()}/promotions`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await app.dropNextResponse('/promotions');
   const resend = page.waitForResponse(`${getApiUrl()}/promotions`);
 
   await app.getButton('Apply').click();

@@ -1,6 +1,7 @@
 import { viewports } from './support/config';
 import { createOngoingItem, getPanel, openSignage } from './support/feeds';
 import { expect, test } from './support/fixtures';
+import { confirmTap } from './support/kiosk';
 
 test.use({ viewport: viewports.tablet });
 
@@ -45,8 +46,7 @@ test('"Check in" records an arrival and returns to Signage', async ({ app, accou
   await openSignage(app, account);
 
   await app.getButton('Check in').click();
-  await app.page.getByRole('button', { name: /Test A/ }).click();
-  await app.getButton("I'm here!").click();
+  await confirmTap(app, 'Test A', 'arrive');
 
   await expect(app.getButton('Exit Signage')).toBeVisible();
   await expect.poll(async () => (await account.getStudent(student.id)).presence).toBe('in');

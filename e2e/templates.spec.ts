@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Account } from './support/api';
 import type { App } from './support/app';
 import { createAddress, expect, test } from './support/fixtures';
 import { fillDraft } from './support/mail';
+import { postEvent } from './support/students';
 
 async function openTemplates(app: App, account: Account): Promise<void> {
   await app.openStaffTab(account, 'Mail');
@@ -29,12 +28,7 @@ test('an edited built-in template is what the next arrival sends', async ({ app,
   await page.getByRole('switch', { name: 'Use this template' }).click();
   await app.getButton('Save').click();
   await expect(page.getByText('Template saved')).toBeVisible();
-  await account.send('POST', '/events', {
-    id: randomUUID(),
-    studentId: student.id,
-    type: 'arrive',
-    at: new Date(),
-  });
+  await postEvent(account, student, 'arrive');
 
   expect(await sink.waitForMails(address)).toMatchObject([{ subject: 'Aoki Hina is here with 1 point' }]);
 });

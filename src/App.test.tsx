@@ -12,11 +12,7 @@ import { queryClient } from './services/api/queryClient';
 import { signOut } from './services/sync/session';
 import { unlock } from './store/lockStore';
 
-// With an empty cache, the first render also transpiles the modules that React Native loads lazily.
-jest.setTimeout(120_000);
-const WAIT_OPTIONS = { timeout: 60_000 };
-
-const findButton = (name: string) => screen.findByRole('button', { name }, WAIT_OPTIONS);
+const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function launchApp(adapters = createMemoryAdapters()) {
   await render(<App config={testConfig} adapters={adapters} pushGateway={new FakePushGateway()} />);

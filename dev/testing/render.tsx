@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, type RenderResult } from '@testing-library/react-native';
+import { fireEvent, render, type RenderResult, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -67,4 +67,8 @@ export async function renderWithProviders(
   }
 
   return { ...(await render(element, { wrapper: Providers })), adapters, navigation };
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return fireEvent.press(screen.getByRole('button', { name }));
 }

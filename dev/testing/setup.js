@@ -1,7 +1,10 @@
 /* global afterEach, jest */
-import { cleanup } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 import { dismissOverlays } from '../../src/components/ui/overlayStore';
+
+// With an empty cache, a test's first render also transpiles the modules that React Native loads lazily.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Replaces native libraries that cannot run on Node. The app's own modules are never mocked.
 jest.mock('@react-native-async-storage/async-storage', () =>

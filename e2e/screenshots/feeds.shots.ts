@@ -2,7 +2,6 @@ import { shiftByDays } from '../../src/utils/calendarDates';
 import type { Account } from '../support/api';
 import type { App } from '../support/app';
 import {
-  createItem,
   failFeeds,
   getPanel,
   openMoreEntry,
@@ -11,6 +10,7 @@ import {
   setDeviceTime,
 } from '../support/feeds';
 import { expect, getApiUrl, test } from '../support/fixtures';
+import { createItem } from '../support/schedule';
 
 const ITEMS = [
   [0, '16:30', '17:50', '小学生 算数', '授業'],
@@ -34,7 +34,7 @@ async function arrangeAfternoon(app: App, account: Account): Promise<string> {
   await account.send('PATCH', '/school', { prefecture: '東京都' });
   for (const [dayOffset, start, end, title, category] of ITEMS) {
     const date = shiftByDays(today, dayOffset);
-    await createItem(account, { title, category, start: `${date}T${start}`, end: `${date}T${end}` });
+    await createItem(account, date, { title, category, start: `${date}T${start}`, end: `${date}T${end}` });
   }
   return today;
 }
@@ -54,7 +54,11 @@ test('Signage', async ({ app, account, saveScreenshot, viewport }) => {
 
   for (let index = 1; index <= 9; index++) {
     const title = `個別指導 ${index}：高校受験に向けた数学と理科の総復習コース`;
-    await createItem(account, { title, start: `${today}T18:${10 + 5 * index}`, end: `${today}T20:00` });
+    await createItem(account, today, {
+      title,
+      start: `${today}T18:${10 + 5 * index}`,
+      end: `${today}T20:00`,
+    });
   }
   await expect(getPanel(app, app.t('signage:today'))).toContainText(/\d \/ \d/);
   await saveScreenshot('signage-many-items');

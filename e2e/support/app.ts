@@ -76,6 +76,18 @@ export class App {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Lets the next request to `apiPath` reach the server, and drops its response. */
+  async dropNextResponse(apiPath: string): Promise<void> {
+    await this.page.route(
+      getApiUrl() + apiPath,
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+  }
+
   async submitSignIn(account: { email: string; password: string }): Promise<void> {
     await this.getField(this.t('auth:email')).fill(account.email);
     await this.getField(this.t('auth:password')).fill(account.password);

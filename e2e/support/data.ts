@@ -5,10 +5,10 @@ import type { Locator } from '@playwright/test';
 import type { Dataset } from '../../src/services/api/schema';
 import type { Account } from './api';
 import type { App } from './app';
+import { openMoreEntry } from './feeds';
 
 export async function openDataScreen(app: App, account: Account): Promise<void> {
-  await app.openStaffTab(account, 'More');
-  await app.page.getByText(app.t('more:data.title'), { exact: true }).click();
+  await openMoreEntry(app, account, 'data');
 }
 
 export async function openImportScreen(app: App, dataset: Dataset): Promise<void> {

@@ -1,28 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Locator } from '@playwright/test';
 
-import type { ScheduleItemCreate } from '../../src/services/api/schema';
-import { DAY_MS, DEFAULT_TIME_ZONE, toDateKey } from '../../src/utils/dates';
 import { type Account, getApiUrl } from './api';
 import type { App } from './app';
+import { createItem, getSchoolDate } from './schedule';
 
 /** Starts the device's clock at `time` today and returns the date, so that no flow crosses midnight. */
 export async function setDeviceTime(app: App, time: string): Promise<string> {
-  const today = toDateKey(Date.now(), DEFAULT_TIME_ZONE);
+  const today = getSchoolDate();
   await app.page.clock.install({ time: `${today}T${time}:00+09:00` });
   return today;
 }
 
 /** Creates an all-day item from yesterday until the day after tomorrow, which is listed at any time of day. */
 export function createOngoingItem(account: Account, title: string, notes = ''): Promise<void> {
-  const getMidnight = (dayOffset: number) =>
-    `${toDateKey(Date.now() + dayOffset * DAY_MS, DEFAULT_TIME_ZONE)}T00:00`;
-  return createItem(account, { title, notes, start: getMidnight(-1), end: getMidnight(2), allDay: true });
-}
-
-export async function createItem(account: Account, fields: Omit<ScheduleItemCreate, 'id'>): Promise<void> {
-  await account.send('POST', '/schedule', { id: randomUUID(), ...fields });
+  return createItem(account, getSchoolDate(-1), { title, notes, end: getSchoolDate(2), allDay: true });
 }
 
 export async function openSignage(app: App, account: Account): Promise<void> {
@@ -32,15 +23,6 @@ export async function openSignage(app: App, account: Account): Promise<void> {
 
 export function getPanel(app: App, name: string): Locator {
   return app.page.getByRole('region', { name });
-}
-
-export async function openMoreEntry(
-  app: App,
-  account: Account,
-  entry: 'weatherNews' | 'inquiry',
-): Promise<void> {
-  await app.openStaffTab(account, 'More');
-  await app.page.getByRole('button', { name: app.t(`more:${entry}.title`) }).click();
 }
 
 /** Gives the responses of a server whose feeds are down and whose caches are empty. */
@@ -61,4 +43,13 @@ export async function serveArticles(app: App): Promise<void> {
       body: `<h1>記事</h1><p>${route.request().url()}</p>`,
     }),
   );
+}
+
+export async function openMoreEntry(
+  app: App,
+  account: Account,
+  entry: 'data' | 'weatherNews' | 'inquiry',
+): Promise<void> {
+  await app.openStaffTab(account, 'More');
+  await app.page.getByText(app.t(`more:${entry}.title`), { exact: true }).click();
 }

@@ -1,13 +1,12 @@
 import { expect, type Locator } from '@playwright/test';
 
 import type { EventType } from '../../src/services/api/schema';
-import { shiftByDays } from '../../src/utils/calendarDates';
-import { DEFAULT_TIME_ZONE, toDateKey } from '../../src/utils/dates';
 import type { App } from './app';
+import { getSchoolDate } from './schedule';
 
 /** Returns a time in Tokyo, `dayOffset` days from today. */
 export function getSchoolTime(dayOffset: number, time: string): string {
-  return `${shiftByDays(toDateKey(Date.now(), DEFAULT_TIME_ZONE), dayOffset)}T${time}:00+09:00`;
+  return `${getSchoolDate(dayOffset)}T${time}:00+09:00`;
 }
 
 export function getTile(app: App, name: string): Locator {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../dev/testing/render';
 import { Button } from '../components/ui';
 import { useCsvExport } from './useCsvExport';
 
@@ -13,7 +13,7 @@ test('closing the screen aborts the download, so that no share sheet opens over 
   const shareCsvDownload = jest
     .mocked(adapters.files.shareCsvDownload)
     .mockReturnValue(new Promise(() => undefined));
-  await fireEvent.press(screen.getByRole('button', { name: 'Export' }));
+  await pressButton('Export');
 
   await screen.unmount();
 

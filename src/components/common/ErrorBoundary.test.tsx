@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { Text } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -20,7 +20,7 @@ test('retry mounts a tree that threw again', async () => {
   );
 
   shouldThrow = false;
-  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStudent } from '../../../dev/testing/apiRecords';
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { startTestSession, stubApi } from '../../../dev/testing/session';
 import type { SchoolResponse } from '../../services/api/schema';
 import { RecordEventSheet } from './RecordEventSheet';
@@ -13,7 +13,7 @@ const student = createStudent({
   ],
 });
 
-const pressSave = () => fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+const pressSave = () => pressButton('Save');
 
 async function renderSheet(school: Partial<SchoolResponse> = {}) {
   await startTestSession({ school, students: [student] });

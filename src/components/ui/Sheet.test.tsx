@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { Sheet, showToast, Text } from '.';
 
 async function renderSheet(isDirty: boolean) {
@@ -13,8 +13,6 @@ async function renderSheet(isDirty: boolean) {
   );
   return onClose;
 }
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('a sheet without changes closes at once', async () => {
   const onClose = await renderSheet(false);

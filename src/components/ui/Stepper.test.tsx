@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { Stepper } from './Stepper';
 
 async function renderStepper(value: number) {
@@ -12,7 +12,7 @@ async function renderStepper(value: number) {
 }
 
 async function typeValue(text: string) {
-  await fireEvent.press(screen.getByRole('button', { name: /^Delay:/ }));
+  await pressButton(/^Delay:/);
   await fireEvent.changeText(screen.getByLabelText('Delay'), text);
   await fireEvent(screen.getByLabelText('Delay'), 'blur');
 }
@@ -24,7 +24,7 @@ test.each([
   [5, 'Decrease Delay', 1],
 ])('from %i, "%s" gives %i', async (value, name, expected) => {
   const onChange = await renderStepper(value);
-  await fireEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
@@ -51,7 +51,7 @@ test.each(['181', '0', '1.5', 'abc'])(
 
 test('a typed value is committed when the screen closes without a blur', async () => {
   const onChange = await renderStepper(15);
-  await fireEvent.press(screen.getByRole('button', { name: /^Delay:/ }));
+  await pressButton(/^Delay:/);
   await fireEvent.changeText(screen.getByLabelText('Delay'), '42');
   await screen.unmount();
   expect(onChange.mock.calls).toEqual([[42]]);

@@ -1,6 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { Button, FormScreen, useDiscardGuard } from '.';
 
 function Editor({ isDirty }: { isDirty: boolean }) {
@@ -21,7 +19,7 @@ test.each([
   'with isDirty=$isDirty, $buttonNames ends on $expectedRoute',
   async ({ isDirty, buttonNames, expectedRoute }) => {
     const { navigation } = await renderWithProviders(<Editor isDirty={isDirty} />);
-    for (const name of buttonNames) await fireEvent.press(screen.getByRole('button', { name }));
+    for (const name of buttonNames) await pressButton(name);
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
   },
 );

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { Button, DateTimeField, Select, SwitchRow, TextField } from '.';
 
 const createOptions = (count: number) =>
@@ -9,7 +9,7 @@ const createOptions = (count: number) =>
 test('a loading button ignores presses', async () => {
   const onPress = jest.fn();
   await renderWithProviders(<Button label="Save" loading onPress={onPress} />);
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(onPress).not.toHaveBeenCalled();
 });
 
@@ -22,7 +22,7 @@ test("a field's error replaces its hint", async () => {
 test('a password is masked until the user reveals it', async () => {
   await renderWithProviders(<TextField label="Password" kind="password" />);
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
-  await fireEvent.press(screen.getByRole('button', { name: 'Show characters' }));
+  await pressButton('Show characters');
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
 

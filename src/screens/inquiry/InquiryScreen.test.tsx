@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders, testConfig } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders, testConfig } from '../../../dev/testing/render';
 import { startTestSession } from '../../../dev/testing/session';
 import { InquiryScreen } from './InquiryScreen';
 
@@ -9,7 +9,7 @@ async function sendInquiry(message: string, compose = jest.fn().mockResolvedValu
   await renderWithProviders(<InquiryScreen />, { adapters: { mailComposer: { compose } } });
   await fireEvent.press(screen.getByLabelText('Fault'));
   await fireEvent.changeText(screen.getByLabelText('Message'), message);
-  await fireEvent.press(screen.getByRole('button', { name: 'Send with mail app' }));
+  await pressButton('Send with mail app');
   return compose;
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createStudent } from '../../../dev/testing/apiRecords';
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { startTestSession } from '../../../dev/testing/session';
 import type { EventCreate, StudentResponse } from '../../services/api/schema';
 import { openSignageCheckIn, useLockStore } from '../../store/lockStore';
@@ -14,7 +14,6 @@ import { KioskScreen } from './KioskScreen';
 const aoki = createStudent({ name: 'Aoki', reading: 'あおき' });
 const goto = createStudent({ name: 'Goto', reading: 'ごとう' });
 
-const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const advanceSeconds = (count: number) => act(() => jest.advanceTimersByTimeAsync(count * SECOND_MS));
 const getTiles = () => screen.getAllByRole('button', { name: /, (In|Out)/ });
 const getTileLabels = () => getTiles().map(({ props }) => props.accessibilityLabel);
@@ -28,8 +27,8 @@ async function renderKiosk(students: StudentResponse[] = [aoki, goto]) {
 }
 
 async function checkIn(name: RegExp = /^Aoki/) {
-  await press(name);
-  await press("I'm here!");
+  await pressButton(name);
+  await pressButton("I'm here!");
   await advanceSeconds(0);
 }
 
@@ -48,7 +47,7 @@ test('a confirmed tap shows the toast and the new state without the network', as
 
 test('a confirmation that times out records nothing and says so', async () => {
   await renderKiosk();
-  await press(/^Aoki/);
+  await pressButton(/^Aoki/);
   await advanceSeconds(3);
   expect(screen.getByText(/^Not recorded/)).toBeOnTheScreen();
   expect(getQueuedTypes()).toEqual([]);
@@ -57,18 +56,18 @@ test('a confirmation that times out records nothing and says so', async () => {
 test('in one-tap mode the countdown confirms', async () => {
   await updatePreferences({ oneTapCheckIn: true });
   await renderKiosk();
-  await press(/^Aoki/);
+  await pressButton(/^Aoki/);
   await advanceSeconds(3);
   expect(getQueuedTypes()).toEqual(['arrive']);
 });
 
 test('the link to the other type restarts the countdown and records that type', async () => {
   await renderKiosk();
-  await press(/^Aoki/);
+  await pressButton(/^Aoki/);
   await advanceSeconds(2);
-  await press("I'm leaving");
+  await pressButton("I'm leaving");
   await advanceSeconds(2);
-  await press('Goodbye!');
+  await pressButton('Goodbye!');
   expect(getQueuedTypes()).toEqual(['leave']);
 });
 
@@ -77,9 +76,9 @@ test('a second press and the countdown add nothing while a slow write is running
   jest
     .mocked(AsyncStorage.setItem)
     .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 4 * SECOND_MS)));
-  await press(/^Aoki/);
-  await press("I'm here!");
-  await press("I'm here!");
+  await pressButton(/^Aoki/);
+  await pressButton("I'm here!");
+  await pressButton("I'm here!");
   await advanceSeconds(4);
   expect(getQueuedTypes()).toEqual(['arrive']);
   expect(screen.getByText('Arrived at 08:30')).toBeOnTheScreen();
@@ -89,7 +88,7 @@ test('a second tap within the duplicate window is ignored', async () => {
   await renderKiosk();
   await checkIn();
   await advanceSeconds(119);
-  await press(/^Aoki/);
+  await pressButton(/^Aoki/);
   expect(screen.getByText('Already recorded')).toBeOnTheScreen();
   expect(getQueuedTypes()).toEqual(['arrive']);
 });

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { createForecast, createNews } from '../../../dev/testing/feedRecords';
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { startTestSession, stubApi } from '../../../dev/testing/session';
 import { useLockStore } from '../../store/lockStore';
 import { MINUTE_MS, SECOND_MS } from '../../utils/dates';
@@ -128,6 +128,6 @@ test('an item that began yesterday shows its end time', async () => {
 
 test('"Check in" opens the grid without unlocking', async () => {
   await renderSignage();
-  await fireEvent.press(screen.getByRole('button', { name: 'Check in' }));
+  await pressButton('Check in');
   expect(useLockStore.getState().mode).toBe('signageCheckIn');
 });

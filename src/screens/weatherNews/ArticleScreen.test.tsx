@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { ArticleScreen } from './ArticleScreen';
 
 beforeEach(() =>
@@ -17,6 +17,6 @@ test('a page that failed can be loaded again', async () => {
   await fireEvent(screen.getByLabelText('Headline'), 'error');
   expect(screen.getByText("Couldn't open this article")).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(screen.getByLabelText('Headline')).toBeOnTheScreen();
 });

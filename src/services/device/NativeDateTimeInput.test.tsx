@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderWithProviders } from '../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../dev/testing/render';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -16,7 +15,7 @@ async function openPicker(mode: 'date' | 'time', value: string, onChange = jest.
     <NativeDateTimeInput mode={mode} value={value} onChange={onChange} accessibilityLabel="Start" />,
   );
   if (Platform.OS === 'ios') return jest.mocked(DateTimePicker).mock.lastCall![0];
-  await fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  await pressButton('Start');
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
 }
 

@@ -9,7 +9,7 @@ test('a reconnect does not replace the preview that the operator is reviewing', 
   await startTestSession();
   const groups = [{ grade: '小5', nextGrade: '小6', suggestedAction: 'promote', studentIds: ['a'] }];
   const requests = stubApi(() => ({ status: 200, data: { groups, lastPromotedAt: null } }));
-  const queryClient = new QueryClient();
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   await renderWithProviders(<PromotionScreen />, { queryClient });
   await screen.findByText('小5 → 小6');
 

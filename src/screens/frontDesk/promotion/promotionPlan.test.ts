@@ -4,7 +4,7 @@ function createGroup(grade: string, studentIds: string[], decision: Decision): D
   return { grade, studentIds, suggestedAction: 'undecided', nextGrade: null, decision };
 }
 
-it('deactivates a withdrawing student instead of promoting them', () => {
+test('deactivates a withdrawing student instead of promoting them', () => {
   const plan = buildPromotionPlan(
     [createGroup('小6', ['a', 'b'], { outcome: 'promote', nextGrade: '中1' })],
     ['b'],
@@ -14,13 +14,13 @@ it('deactivates a withdrawing student instead of promoting them', () => {
   expect(plan.deactivatedStudentIds).toEqual(['b']);
 });
 
-it('counts a student once who both graduates and withdraws', () => {
+test('counts a student once who both graduates and withdraws', () => {
   const plan = buildPromotionPlan([createGroup('高3', ['a'], { outcome: 'graduate', nextGrade: '' })], ['a']);
 
   expect(plan.deactivatedStudentIds).toEqual(['a']);
 });
 
-it('treats a promotion without a new grade as undecided', () => {
+test('treats a promotion without a new grade as undecided', () => {
   const plan = buildPromotionPlan([createGroup('上級', ['a'], { outcome: 'promote', nextGrade: ' ' })], []);
 
   expect(plan.undecidedCount).toBe(1);

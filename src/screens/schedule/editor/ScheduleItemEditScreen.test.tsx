@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createScheduleItem } from '../../../../dev/testing/apiRecords';
-import { renderWithProviders } from '../../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../../dev/testing/render';
 import {
   createErrorResponse,
   startTestSession,
@@ -20,10 +20,6 @@ async function renderEditor(routeParams: object, writeResponse: StubResponse = {
     getWrites: () => requests.filter(({ method }) => method !== 'GET'),
     waitForClose: () => waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Previous')),
   };
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('an all-day closure is sent with its date at midnight', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStudent } from '../../../../dev/testing/apiRecords';
-import { renderWithProviders } from '../../../../dev/testing/render';
+import { pressButton, renderWithProviders } from '../../../../dev/testing/render';
 import {
   createErrorResponse,
   startTestSession,
@@ -24,7 +24,6 @@ const student = createStudent({
   expectedDays: [{ weekday: 1, startTime: '17:00' }],
 });
 
-const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const enterText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function renderEditor(response: StubResponse = { status: 200, data: student }) {
@@ -38,14 +37,14 @@ async function renderEditor(response: StubResponse = { status: 200, data: studen
 test('an edit sends only the changed fields', async () => {
   const { requests, waitUntilClosed } = await renderEditor();
   await enterText('Grade', '');
-  await press('Save');
+  await pressButton('Save');
   await waitUntilClosed();
   expect(requests.map(({ method, body }) => [method, body])).toEqual([['PATCH', { grade: null }]]);
 });
 
 test('saving without a change sends nothing', async () => {
   const { requests, waitUntilClosed } = await renderEditor();
-  await press('Save');
+  await pressButton('Save');
   await waitUntilClosed();
   expect(requests).toEqual([]);
 });
@@ -54,7 +53,7 @@ test("a corrected address keeps the guardian's id and the relation self", async 
   const { requests, waitUntilClosed } = await renderEditor();
   expect(screen.getByLabelText('Relation')).toHaveDisplayValue('Self');
   await enterText('Email', 'taro..y@docomo.ne.jp');
-  await press('Save');
+  await pressButton('Save');
   await waitUntilClosed();
   expect(requests[0]?.body).toMatchObject({
     guardians: [{ id: guardian.id, email: 'taro..y@docomo.ne.jp', relation: 'self' }],
@@ -64,7 +63,7 @@ test("a corrected address keeps the guardian's id and the relation self", async 
 test('a malformed address is refused before any request', async () => {
   const { requests } = await renderEditor();
   await enterText('Email', 'hina.example.jp');
-  await press('Save');
+  await pressButton('Save');
   expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
   expect(requests).toEqual([]);
 });
@@ -72,7 +71,7 @@ test('a malformed address is refused before any request', async () => {
 test("the server's refusal of an address is shown on that field", async () => {
   await renderEditor(createErrorResponse(422, 'invalid_email', 'guardians.0.email'));
   await enterText('Email', 'hina..a@example.jp');
-  await press('Save');
+  await pressButton('Save');
   const { children: message } = (await screen.findByRole('alert')).props;
   expect(screen.getByLabelText('Email')).toHaveProp('accessibilityHint', message);
 });
