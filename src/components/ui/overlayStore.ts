@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import type { Tone } from '../../styles/theme';
@@ -37,6 +37,8 @@ let isSuspended = false;
 export function showToast(toast: ToastOptions): void {
   if (isSuspended) return;
   clearTimeout(toastTimer);
+  // The keyboard covers the toast, and a failure must be seen.
+  if (toast.tone === 'danger') Keyboard.dismiss();
   useOverlayStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
   toastTimer = setTimeout(() => useOverlayStore.setState({ toast: null }), TOAST_DURATION_MS);
