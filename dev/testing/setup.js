@@ -17,7 +17,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => {
+  const { createElement } = require('react');
+  const { FlatList } = require('react-native');
+  // Without this handler, FlatList's scrollToIndex throws for a row that has not been measured.
+  const onScrollToIndexFailed = () => undefined;
+  return { FlashList: (props) => createElement(FlatList, { onScrollToIndexFailed, ...props }) };
+});
 jest.mock('expo-audio', () => {
   const player = { play: jest.fn(), seekTo: jest.fn(async () => undefined), remove: jest.fn() };
   return {
