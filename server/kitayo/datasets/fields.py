@@ -44,7 +44,7 @@ MULTI_COLUMN_FIELDS = frozenset(
 # over a single header. The first one is the header of the Japanese template file.
 HEADER_ALIASES: Mapping[CsvField, str] = {
     CsvField.STUDENT_NO: (
-        "生徒番号 生徒no 生徒id 生徒コード 学籍番号 会員番号 塾生番号 studentnumber studentid 番号"
+        "生徒番号 生徒no 生徒id 生徒コード 学籍番号 会員番号 塾生番号 studentnumber studentid 番号 number"
     ),
     CsvField.NAME: (
         "生徒氏名 生徒名 氏名 氏名漢字 名前 お名前 児童名 姓+名 studentname fullname lastname+firstname"

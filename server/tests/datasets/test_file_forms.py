@@ -21,6 +21,7 @@ CLEAN = f"{HEADER}\n{BODY}"
 
 FORMS = {
     "clean": CLEAN,
+    "labels of the English column guide": f"Number,Name,Reading,Grade,Guardian,Email\n{BODY}",
     "byte order mark": CLEAN.encode("utf-8-sig"),
     "cp932": CLEAN.encode("cp932"),
     "utf-16 with tabs": CLEAN.replace(",", "\t").encode("utf-16"),
