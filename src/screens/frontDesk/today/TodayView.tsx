@@ -57,7 +57,7 @@ export function TodayView(): ReactElement {
   function renderList(sections: SectionName[], header?: ReactElement): ReactElement {
     const availableSections = today ? sections : sections.filter((name) => name === 'present');
     return (
-      <View key={sections[0]} style={styles.column}>
+      <View key={sections.join()} style={styles.column}>
         <BoardList
           board={board}
           sections={availableSections}
