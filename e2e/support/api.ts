@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type APIRequestContext } from '@playwright/test';
 
-import type { SchoolCreate, StudentCreate, StudentResponse } from '../../src/services/api/schema';
+import type {
+  SchoolCreate,
+  SchoolUpdate,
+  StudentCreate,
+  StudentResponse,
+} from '../../src/services/api/schema';
 
 export const PASSWORD = 'correct-horse-battery';
 export const PIN = '1234';
@@ -38,10 +43,14 @@ export class Account {
   ) {}
 
   /** Creates an operator with the demo school when `demo` is true, and with no school otherwise. */
-  static async create(request: APIRequestContext, demo = false): Promise<Account> {
+  static async create(
+    request: APIRequestContext,
+    demo = false,
+    demoProfile?: SchoolUpdate,
+  ): Promise<Account> {
     const email = createAddress('operator');
     const response = await request.post(`${getApiUrl()}/dev/operators`, {
-      data: { email, password: PASSWORD, demo },
+      data: { email, password: PASSWORD, demo, demoProfile },
       timeout: 60_000,
     });
     await expect(response).toBeOK();

@@ -39,8 +39,10 @@ SEED_FUNCTIONS = (
 )
 
 
-def seed_demo_school(session: Session, operator: Operator, now: datetime) -> None:
-    school = create_school(session, operator, DEMO_SCHOOL, now)
+def seed_demo_school(
+    session: Session, operator: Operator, now: datetime, profile: SchoolCreate = DEMO_SCHOOL
+) -> None:
+    school = create_school(session, operator, profile, now)
     for seed in SEED_FUNCTIONS:
         seed(session, school, now)
         session.flush()

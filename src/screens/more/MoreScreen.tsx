@@ -9,11 +9,13 @@ import { useAuthStore } from '../../store/authStore';
 import { useSchoolStore } from '../../store/schoolStore';
 import { colors, spacing } from '../../styles/theme';
 import { Menu, type MenuEntry } from './components/Menu';
+import { useOpenManual } from './useOpenManual';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement {
   const { t } = useTranslation(['more', 'common']);
   const schoolName = useSchoolStore((state) => state.school?.name);
   const email = useAuthStore((state) => state.account?.email);
+  const openManual = useOpenManual();
 
   const getTexts = (
     name: 'data' | 'weatherNews' | 'settings' | 'inquiry' | 'manual',
@@ -32,6 +34,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
       tone: 'primary',
       onPress: () => navigation.navigate('Inquiry'),
     },
+    { ...getTexts('manual'), icon: 'book-open', tone: 'danger', onPress: () => void openManual() },
     { ...getTexts('settings'), icon: 'cog', tone: 'neutral', onPress: () => navigation.navigate('Settings') },
   ];
 

@@ -1,0 +1,4 @@
+declare module '*.pdf' {
+  const assetModule: number;
+  export default assetModule;
+}
