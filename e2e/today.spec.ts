@@ -89,7 +89,7 @@ test('the operator is alerted to a late student by mail and by a banner that lea
   await app.openStaffTab(account, 'More');
 
   // The server looks for late students every 30 seconds.
-  const alert = page.getByText('1 student has not arrived on time').filter({ visible: true });
+  const alert = page.getByRole('status').getByText('1 student has not arrived on time');
   await expect(alert).toBeVisible({ timeout: 45_000 });
   await app.getButton('View').click();
   await expect(page.getByText(/Late, due/)).toBeVisible();
