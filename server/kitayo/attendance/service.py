@@ -36,11 +36,11 @@ def find_event(session: Session, school_id: UUID, event_id: UUID) -> AttendanceE
 def list_events(
     session: Session, school_id: UUID, student_id: UUID | None, cursor: str | None, limit: int
 ) -> tuple[Sequence[AttendanceEvent], str | None]:
-    statement = select(AttendanceEvent).where(AttendanceEvent.school_id == school_id)
-    if student_id is not None:
-        statement = statement.where(
-            AttendanceEvent.student_id == get_student(session, school_id, student_id).id
-        )
+    if student_id is None:
+        condition = AttendanceEvent.school_id == school_id
+    else:
+        condition = AttendanceEvent.student_id == get_student(session, school_id, student_id).id
+    statement = select(AttendanceEvent).where(condition)
     return fetch_page(session, statement, AttendanceEvent.at, AttendanceEvent.id, cursor, limit)
 
 

@@ -62,18 +62,25 @@ def pair_visits(events: Iterable[VisitEvent], zone: ZoneInfo) -> list[Visit]:
 def read_visits(
     session: Session, school: School, first_date: date, last_date: date, student_id: UUID | None = None
 ) -> dict[UUID, list[Visit]]:
-    """Return the visits from first_date to last_date inclusive by student id, each list oldest first."""
+    """Return the visits from first_date to last_date inclusive by student id, each list oldest first.
+
+    The caller has checked that `student_id` is the school's. A second condition on school_id would let a
+    planner with stale statistics read the whole school's range.
+    """
+    is_selected = (
+        AttendanceEvent.school_id == school.id
+        if student_id is None
+        else AttendanceEvent.student_id == student_id
+    )
     statement = (
         select(AttendanceEvent.student_id, AttendanceEvent.id, AttendanceEvent.type, AttendanceEvent.at)
         .where(
-            AttendanceEvent.school_id == school.id,
+            is_selected,
             AttendanceEvent.at >= get_day_start(first_date, school.zone),
             AttendanceEvent.at < get_day_end(last_date, school.zone),
         )
         .order_by(AttendanceEvent.at, AttendanceEvent.type)
     )
-    if student_id is not None:
-        statement = statement.where(AttendanceEvent.student_id == student_id)
     events_by_student_id: dict[UUID, list[VisitEvent]] = defaultdict(list)
     for owner_id, event_id, event_type, at in session.execute(statement):
         events_by_student_id[owner_id].append(VisitEvent(event_id, event_type, at))

@@ -12,7 +12,6 @@ from kitayo.mail.audience import select_recipients
 from kitayo.mail.deliveries import cancel_messages
 from kitayo.mail.enqueue import build_message, enqueue_message
 from kitayo.mail.models import (
-    ATTENDANCE_KINDS,
     Delivery,
     DeliveryCause,
     DeliveryStatus,
@@ -26,7 +25,8 @@ from kitayo.mail.texts import TEXTS
 from kitayo.schools.models import School
 from kitayo.students.models import Guardian, Student
 
-IS_ATTENDANCE_MAIL = Message.kind.in_(ATTENDANCE_KINDS)
+# Among an event's messages. Unlike IN, an inequality keeps the planner from choosing the index on kind.
+IS_ATTENDANCE_MAIL = Message.kind != MessageKind.CORRECTION
 # A delivery that a worker has claimed can no longer be stopped.
 IS_DISPATCHED = (Delivery.status == DeliveryStatus.SENT) | Delivery.claimed_until.is_not(None)
 

@@ -103,6 +103,7 @@ class Message(Base):
     __table_args__ = (
         Index(None, "school_id", "created_at", "id"),
         Index(None, "school_id", "kind", "created_at", "id"),
+        Index(None, "school_id", "event_id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -112,7 +113,7 @@ class Message(Base):
     subject: Mapped[str]
     body: Mapped[str]
     recipient_count: Mapped[int]
-    event_id: Mapped[UUID | None] = mapped_column(index=True)
+    event_id: Mapped[UUID | None]
     # Set when the message concerns exactly one student.
     student_id: Mapped[UUID | None]
     student_name: Mapped[str | None]

@@ -95,10 +95,7 @@ def list_messages(
     if kinds:
         statement = statement.where(_is_one_of(Message.kind, kinds))
     if statuses:
-        matching_ids = select(Delivery.message_id).where(
-            Delivery.school_id == school_id, _is_one_of(Delivery.status, statuses)
-        )
-        statement = statement.where(Message.id.in_(matching_ids))
+        statement = statement.where(_has_delivery_with_status(school_id, statuses))
     messages, next_cursor = fetch_page(session, statement, Message.created_at, Message.id, cursor, limit)
     return MessagePage(items=_build_responses(session, school_id, messages), next_cursor=next_cursor)
 
@@ -139,6 +136,15 @@ def read_mail_status(session: Session, school_id: UUID) -> MailStatus:
         failed_delivery_count=failed_delivery_count,
         bounced_address_count=bounced_address_count,
     )
+
+
+def _has_delivery_with_status(school_id: UUID, statuses: list[DeliveryStatus]) -> ColumnElement[bool]:
+    message_ids = select(Delivery.message_id).where(_is_one_of(Delivery.status, statuses))
+    if DeliveryStatus.SENT not in statuses:
+        return Message.id.in_(message_ids.where(Delivery.school_id == school_id))
+    # Nearly every message matches, so checking the newest ones fills a page at once. Given IN or EXISTS, a
+    # planner with stale statistics would read every delivery first.
+    return message_ids.where(Delivery.message_id == Message.id).limit(1).scalar_subquery().is_not(None)
 
 
 def _is_one_of(column: InstrumentedAttribute[Any], values: Sequence[StrEnum]) -> ColumnElement[bool]:

@@ -21,9 +21,11 @@ from kitayo.students.service import get_student
 def list_entries(
     session: Session, school_id: UUID, student_id: UUID | None, cursor: str | None, limit: int
 ) -> tuple[Sequence[PointEntry], str | None]:
-    statement = select(PointEntry).where(PointEntry.school_id == school_id)
-    if student_id is not None:
-        statement = statement.where(PointEntry.student_id == get_student(session, school_id, student_id).id)
+    if student_id is None:
+        condition = PointEntry.school_id == school_id
+    else:
+        condition = PointEntry.student_id == get_student(session, school_id, student_id).id
+    statement = select(PointEntry).where(condition)
     return fetch_page(session, statement, PointEntry.at, PointEntry.id, cursor, limit)
 
 

@@ -156,12 +156,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
     )
-    op.create_index(op.f("ix_messages_event_id"), "messages", ["event_id"], unique=False)
     op.create_index(
         op.f("ix_messages_school_id_created_at_id"),
         "messages",
         ["school_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_school_id_event_id"), "messages", ["school_id", "event_id"], unique=False
     )
     op.create_index(
         op.f("ix_messages_school_id_kind_created_at_id"),
@@ -568,8 +570,8 @@ def downgrade() -> None:
     op.drop_table("promotions")
     op.drop_table("processed_requests")
     op.drop_index(op.f("ix_messages_school_id_kind_created_at_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_school_id_event_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_school_id_created_at_id"), table_name="messages")
-    op.drop_index(op.f("ix_messages_event_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_table("kiosk_contacts")
     op.drop_table("alerts")
