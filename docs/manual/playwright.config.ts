@@ -5,8 +5,6 @@ import { baseConfig } from '../../e2e/support/config';
 export default defineConfig(baseConfig, {
   testMatch: 'build.ts',
   timeout: 300_000,
-  // FlashList can throw in a browser when a list shrinks while its rows are being measured.
-  retries: 1,
   // Sharp enough to print, and small enough to keep each PDF under 3 MB.
   use: { deviceScaleFactor: 1.35 },
   projects: [

@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           icon={icon}
           isActive={name === activeName}
           badgeCount={name === 'Mail' ? mailBadgeCount : 0}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => navigation.navigate(name, undefined, { merge: true })}
         />
       ))}
     </View>

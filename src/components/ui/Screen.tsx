@@ -19,7 +19,7 @@ interface ScrollContentProps {
 }
 
 interface ScreenProps extends ScreenHeaderProps, ScrollContentProps {
-  /** Wraps the children in ScrollContent. Leave it off for a FlashList or a SplitView. */
+  /** Wraps the children in ScrollContent. Leave it off for a List or a SplitView. */
   scroll?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { colors, radius, sizes, spacing } from '../../styles/theme';
 import { EmptyState } from './EmptyState';
 import { controlStyles, Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { List } from './List';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -136,12 +136,10 @@ export function OptionSheet<Value extends string | number | null>({
         placeholder={t('search')}
         style={{ marginHorizontal: gutter }}
       />
-      <FlashList
+      <List
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: spacing.sm }}
         ListEmptyComponent={<EmptyState compact icon="search" title={t('noMatches')} />}
       />

@@ -23,7 +23,7 @@ interface SheetProps {
   onClose: () => void;
   /** Asks before the sheet is dismissed. */
   isDirty?: boolean;
-  /** Pass false for a FlashList: the sheet then has a fixed height and no padding. */
+  /** Pass false for a List: the sheet then has a fixed height and no padding. */
   scroll?: boolean;
   footer?: ReactNode;
   /** The dialog's width on a tablet. */

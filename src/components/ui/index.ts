@@ -13,6 +13,7 @@ export { Fab, FAB_CLEARANCE } from './Fab';
 export { Field, FieldMessage } from './Field';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { List, type ListRef } from './List';
 export { ListRow } from './ListRow';
 export { OverlayHost } from './OverlayHost';
 export { askConfirmation, dismissOverlays, showToast, suspendOverlays } from './overlayStore';

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useKeepAwake } from 'expo-keep-awake';
 import {
   type ReactElement,
@@ -15,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PinSheet } from '../../components/common/PinSheet';
 import { SyncBanner } from '../../components/common/SyncBanner';
-import { EmptyState, ErrorState } from '../../components/ui';
+import { EmptyState, ErrorState, type ListRef } from '../../components/ui';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIdleTimeout } from '../../hooks/useIdleTimeout';
 import type { StudentResponse } from '../../services/api/schema';
@@ -43,7 +42,7 @@ export function KioskScreen(): ReactElement {
   const { students, status } = useDeferredValue(useRosterStore());
   const returnsToSignage = useLockStore((state) => state.mode === 'signageCheckIn');
   const roster = useMemo(() => buildKioskRoster(students), [students]);
-  const grid = useRef<FlashListRef<StudentResponse>>(null);
+  const grid = useRef<ListRef<StudentResponse>>(null);
   const [initial, setInitial] = useState<Initial | null>(null);
   const [isPinVisible, setIsPinVisible] = useState(false);
   // True from a recorded tap until the next touch, which means that another student is using the grid.

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import {
   askConfirmation,
   Banner,
   EmptyState,
+  List,
   OptionSheet,
   Screen,
   SectionTitle,
@@ -125,11 +125,10 @@ export function UnsentEntriesScreen(): ReactElement {
           message={t('unsent.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <List
           data={buildRows(entries)}
           keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
           getItemType={(row) => typeof row}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: gutter }}
           renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         />

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, Section, Sheet, Text } from '../../../components/ui';
+import { Button, Card, Divider, List, Section, Sheet, Text } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 
 const INLINE_ITEM_COUNT = 5;
@@ -47,7 +46,7 @@ export function TruncatedList<Item>({
       </Card>
       {footer}
       <Sheet visible={isExpanded} title={title} scroll={false} onClose={() => setIsExpanded(false)}>
-        <FlashList
+        <List
           data={items}
           keyExtractor={(item) => String(getKey(item))}
           renderItem={({ item }) => renderItem(item)}

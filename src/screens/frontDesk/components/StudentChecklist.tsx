@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Checkbox, Chip, Divider, EmptyState, SearchField, Text } from '../../../components/ui';
+import { Checkbox, Chip, Divider, EmptyState, List, SearchField, Text } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import type { StudentResponse } from '../../../services/api/schema';
 import { spacing } from '../../../styles/theme';
@@ -68,7 +67,7 @@ export function StudentChecklist({
   );
 
   return (
-    <FlashList
+    <List
       data={matches}
       extraData={selectedIds}
       keyExtractor={({ id }) => id}
@@ -85,8 +84,6 @@ export function StudentChecklist({
         </Checkbox>
       )}
       ItemSeparatorComponent={Divider}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: gutter }}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={<EmptyState compact icon="search" title={t('noMatches', { ns: 'common' })} />}

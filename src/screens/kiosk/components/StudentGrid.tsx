@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Skeleton } from '../../../components/ui';
+import { List, type ListRef, Skeleton } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import type { StudentResponse } from '../../../services/api/schema';
 import { radius, spacing } from '../../../styles/theme';
@@ -16,7 +15,7 @@ const SKELETON_ROW_COUNT = 4;
 const BOTTOM_PADDING = 96;
 
 interface StudentGridProps {
-  ref: Ref<FlashListRef<StudentResponse>>;
+  ref: Ref<ListRef<StudentResponse>>;
   students: StudentResponse[];
   namesakeIds: Set<string>;
   onSelect: (studentId: string) => void;
@@ -37,13 +36,12 @@ export const StudentGrid = memo(function StudentGrid({
   const { columnCount, paddingHorizontal } = useGridLayout();
   const insets = useSafeAreaInsets();
   return (
-    <FlashList
+    <List
       ref={ref}
       data={students}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       // The list would otherwise scroll to follow a visible tile when the filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal, paddingBottom: insets.bottom + BOTTOM_PADDING }}
       renderItem={({ item }) => (
         <StudentTile

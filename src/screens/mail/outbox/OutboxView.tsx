@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NextPageStatus } from '../../../components/common/NextPageStatus';
-import { EmptyState, ErrorState, SectionTitle, SkeletonList, SplitView } from '../../../components/ui';
+import { EmptyState, ErrorState, List, SectionTitle, SkeletonList, SplitView } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
@@ -74,14 +73,13 @@ export function OutboxView({ onCompose }: { onCompose: () => void }): ReactEleme
   const list = (
     <View style={styles.pane}>
       <OutboxFilters filter={filter} onChange={setFilter} />
-      <FlashList
+      <List
         {...refreshProps}
         onEndReached={messages.loadNextPage}
         data={messages.items}
         extraData={selectedId}
         keyExtractor={(message) => message.id}
         renderItem={({ item, index }) => renderMessage(item, messages.items[index - 1])}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<UnsentMail />}
         ListFooterComponent={<NextPageStatus query={messages} />}

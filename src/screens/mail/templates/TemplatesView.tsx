@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   ErrorState,
   Fab,
   FAB_CLEARANCE,
+  List,
   ScrollContent,
   SectionTitle,
   SkeletonList,
@@ -70,7 +70,7 @@ export function TemplatesView(): ReactElement {
 
   const list = (
     <>
-      <FlashList
+      <List
         data={rows}
         extraData={selected}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}

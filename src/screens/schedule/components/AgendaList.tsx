@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FAB_CLEARANCE, Text } from '../../../components/ui';
+import { FAB_CLEARANCE, List, type ListRef, Text } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import type { ScheduleItem } from '../../../services/sync/pendingSchedule';
 import { spacing } from '../../../styles/theme';
@@ -24,7 +23,7 @@ interface AgendaListProps {
 }
 
 export function AgendaList({ rows, focusedDate, footer }: AgendaListProps): ReactElement {
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<ListRef<Row>>(null);
   const refreshProps = usePullToRefresh(useScheduleContext().refetch);
 
   function scrollToFocusedDate(): void {
@@ -35,14 +34,13 @@ export function AgendaList({ rows, focusedDate, footer }: AgendaListProps): Reac
   useEffect(() => handleFocusChange(), [focusedDate]);
 
   return (
-    <FlashList
+    <List
       {...refreshProps}
       ref={list}
       data={rows}
       keyExtractor={({ date, item }) => `${date}/${item?.id}`}
       renderItem={({ item: row }) => <AgendaListRow {...row} />}
       onLoad={scrollToFocusedDate}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}
     />

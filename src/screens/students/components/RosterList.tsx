@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ErrorState, FAB_CLEARANCE } from '../../../components/ui';
+import { EmptyState, ErrorState, FAB_CLEARANCE, List } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { getErrorMessage } from '../../../services/api/errorMessages';
@@ -61,7 +60,7 @@ export function RosterList({ students, selectedId, onOpenStudent }: RosterListPr
   return (
     <View style={styles.pane}>
       <RosterToolbar view={view} onChange={setView} />
-      <FlashList
+      <List
         // A new order or filter starts at the top.
         key={`${view.sort} ${view.filter}`}
         data={visibleStudents}
@@ -76,7 +75,6 @@ export function RosterList({ students, selectedId, onOpenStudent }: RosterListPr
         )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={isTablet ? undefined : styles.aboveFab}
         ListEmptyComponent={renderEmptyList()}
         {...refreshProps}

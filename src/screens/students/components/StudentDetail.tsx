@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, SectionTitle } from '../../../components/ui';
+import { Banner, Button, List, SectionTitle } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -65,7 +64,7 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
 
   return (
     <View style={styles.pane} onLayout={onLayout}>
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -80,7 +79,6 @@ export function StudentDetail({ student }: { student: StudentResponse }): ReactE
         ListHeaderComponent={header}
         ListFooterComponent={isSaved ? <HistoryStatus query={history} /> : null}
         onEndReached={history.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: gutter }}
         {...refreshProps}

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, SectionTitle, Text } from '../../../../components/ui';
+import { Button, Card, List, SectionTitle, Text } from '../../../../components/ui';
 import { usePullToRefresh } from '../../../../hooks/usePullToRefresh';
 import { sizes, spacing } from '../../../../styles/theme';
 import type { Board, BoardEntry, SectionName } from '../todayBoard';
@@ -69,7 +68,7 @@ export function BoardList({
   }
 
   return (
-    <FlashList
+    <List
       {...refreshProps}
       data={rows}
       extraData={board}
@@ -82,7 +81,6 @@ export function BoardList({
           <EntryCard entry={item} onPress={() => onOpen(item)} />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

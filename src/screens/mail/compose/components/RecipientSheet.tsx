@@ -1,10 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../../components/common/ActionBar';
-import { Badge, Checkbox, Divider, EmptyState, SearchField, Sheet, Text } from '../../../../components/ui';
+import {
+  Badge,
+  Checkbox,
+  Divider,
+  EmptyState,
+  List,
+  SearchField,
+  Sheet,
+  Text,
+} from '../../../../components/ui';
 import { useActiveStudents } from '../../../../hooks/useActiveStudents';
 import { useLayout } from '../../../../hooks/useLayout';
 import type { StudentResponse } from '../../../../services/api/schema';
@@ -87,14 +95,12 @@ export function RecipientSheet({ guardianIds, onChange, onClose }: RecipientShee
         placeholder={t('searchRecipients')}
         style={{ marginHorizontal: gutter }}
       />
-      <FlashList
+      <List
         data={matches}
         extraData={guardianIds}
         keyExtractor={(student) => student.id}
         renderItem={({ item }) => renderStudent(item)}
         ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: gutter }}
         ListEmptyComponent={
           <EmptyState

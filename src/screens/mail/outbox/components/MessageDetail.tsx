@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DELIVERY_STATUSES } from '../../../../components/common/mailAppearance';
 import { NextPageStatus } from '../../../../components/common/NextPageStatus';
-import { Chip, EmptyState, ErrorState, SectionTitle, SkeletonList } from '../../../../components/ui';
+import { Chip, EmptyState, ErrorState, List, SectionTitle, SkeletonList } from '../../../../components/ui';
 import { useLayout } from '../../../../hooks/useLayout';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
 import { usePullToRefresh } from '../../../../hooks/usePullToRefresh';
@@ -80,7 +79,7 @@ export function MessageDetail({ messageId }: { messageId: string }): ReactElemen
 
   return (
     <>
-      <FlashList
+      <List
         {...refreshProps}
         onEndReached={deliveries.loadNextPage}
         data={deliveries.items}
@@ -93,7 +92,6 @@ export function MessageDetail({ messageId }: { messageId: string }): ReactElemen
             onPress={() => setOpenDeliveryId(item.id)}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: gutter }}
         ListHeaderComponent={header}
         ListFooterComponent={<NextPageStatus query={deliveries} />}
