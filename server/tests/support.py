@@ -47,6 +47,15 @@ def wait_for_lock_waiter(session_factory):
     wait_until(count_lock_waiters)
 
 
+def terminate_listener_connections(session):
+    session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
+        )
+    )
+
+
 def read_json(response, expected_status=200):
     assert response.status_code == expected_status, response.text
     return response.json()

@@ -2,11 +2,11 @@ import json
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import make_url, text
+from sqlalchemy import make_url
 
 from kitayo.core.notify import CHANGE_CHANNEL, NotificationListener, publish_change
 from kitayo.mail.models import BounceCursor
-from tests.support import wait_until
+from tests.support import terminate_listener_connections, wait_until
 
 
 @pytest.fixture
@@ -54,12 +54,7 @@ def test_change_with_many_ids_is_sent_without_ids(session, changes):
 
 
 def test_listener_reconnects_after_losing_its_connection(session, changes, connections):
-    session.execute(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
-        )
-    )
+    terminate_listener_connections(session)
     wait_until(lambda: len(connections) == 2)
 
     publish_change(session, uuid4(), "school")

@@ -1,5 +1,6 @@
 """The worker's threads, as they run in server processes."""
 
+import re
 from contextlib import ExitStack
 from dataclasses import replace
 from datetime import timedelta
@@ -114,9 +115,9 @@ def test_one_guardians_mails_arrive_in_tap_order(client, sink, start_server):
 
     mails = sink.wait_for_mails(6)
 
-    assert [f"）{hour}:00" in mail.body for hour, mail in zip(range(10, 16), mails, strict=True)] == [
-        True
-    ] * 6
+    assert [re.findall(r"\d\d:00", mail.body)[0] for mail in mails] == [
+        f"{hour}:00" for hour in range(10, 16)
+    ]
 
 
 def test_stalled_relay_fails_delivery_as_timeout(client, sink, start_server):

@@ -5,19 +5,13 @@ from uuid import uuid4
 import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from kitayo.app import create_app
 from kitayo.core.notify import MAX_IDS_PER_CHANGE, publish_change
 from kitayo.mail.alerts import record_alert
 from kitayo.mail.models import AlertCode
 from tests.mail.support import get_counts, list_alerts, send_message
-from tests.support import create_student, record_event
-
-TERMINATE_LISTENER = (
-    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-)
+from tests.support import create_student, record_event, terminate_listener_connections
 
 
 @pytest.fixture
@@ -114,7 +108,7 @@ def test_merged_changes_beyond_id_limit_mean_every_row(client, session, school, 
 
 def test_every_topic_is_invalidated_after_listener_reconnects(client, session, connect):
     socket = connect(client)
-    session.execute(text(TERMINATE_LISTENER))
+    terminate_listener_connections(session)
 
     frames = receive_until(socket, topic="schedule")
 
