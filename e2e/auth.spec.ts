@@ -151,3 +151,14 @@ test('a school that fails to load can be retried', async ({ app, account }) => {
   await app.getButton('Try again').click();
   await expect(app.getButton('Exit kiosk')).toBeVisible();
 });
+
+test('School Setup takes the prefecture from the postal address', async ({ app, newAccount }) => {
+  await app.launch();
+  await app.submitSignIn(newAccount);
+  await expect(app.getField('Prefecture')).toBeEnabled();
+
+  // This address also contains 京都府.
+  await app.getField('Postal address').fill('〒183-0022 東京都府中市宮西町2-24');
+
+  await expect(app.getField('Prefecture')).toContainText('Tokyo');
+});

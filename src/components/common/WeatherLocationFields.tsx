@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePrefectures } from '../../hooks/usePrefectures';
 import { getLanguage } from '../../i18n';
-import { fetchPrefectures, type WeatherLocation } from '../../services/api/weather';
+import type { WeatherLocation } from '../../services/api/weather';
 import { Banner, Select } from '../ui';
 
 interface WeatherLocationFieldsProps {
@@ -15,7 +15,7 @@ interface WeatherLocationFieldsProps {
 export function WeatherLocationFields({ value, onChange }: WeatherLocationFieldsProps): ReactElement {
   const { t } = useTranslation(['feeds', 'common']);
   const language = getLanguage();
-  const query = useQuery({ queryKey: ['prefectures'], queryFn: fetchPrefectures, staleTime: Infinity });
+  const query = usePrefectures();
   const prefectures = query.data?.items ?? [];
   const areas = prefectures.find(({ name }) => name.ja === value.prefecture)?.areas ?? [];
 

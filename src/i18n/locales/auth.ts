@@ -68,7 +68,7 @@ export const auth = defineLocale({
     SignUp: {
       title: 'Create account',
       heading: 'Confirm your address',
-      message: "We'll email a code to the address that you will sign in with.",
+      message: "We'll send a code to your sign-in address.",
       codeSent: 'We sent a code to {{email}}.',
       password: 'Password',
       submit: 'Create account',

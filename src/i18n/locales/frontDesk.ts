@@ -98,7 +98,7 @@ export const frontDesk = defineLocale({
     closed: 'The school is closed today, so no late alerts are sent.',
     noExpectedDays: "Set expected days to see who hasn't arrived.",
     setExpectedDays: 'Set days',
-    offline: "The server can't be reached, so this shows only who this device knows is here.",
+    offline: "The server can't be reached, so only this device's records are shown.",
     kioskContact: 'Last kiosk contact: {{time}}',
     kioskSilent: 'No kiosk contact since {{time}}. A kiosk may still hold some taps.',
     kioskNever: 'No kiosk has been in contact yet.',
@@ -131,7 +131,7 @@ export const frontDesk = defineLocale({
     selectedCount: '{{count}} selected',
     expectedDays: {
       title: 'Set expected days',
-      description: 'Set days and start times for many students, to notice who is missing',
+      description: 'Days and start times, for many students at once',
       days: 'Expected days',
       apply: 'Apply',
       clear: 'Clear their days',

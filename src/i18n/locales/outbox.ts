@@ -110,7 +110,7 @@ export const outbox = defineLocale({
     recipientCount_one: '1 recipient',
     progress: '{{done}} of {{total}}',
     emptyTitle: 'No mail yet',
-    emptyMessage: 'Once a check-in email or a broadcast goes out, you can see here whether it was delivered.',
+    emptyMessage: 'Check-in emails and broadcasts appear here, with their delivery status.',
     compose: 'Write an email',
     clearFilters: 'Clear filters',
     failedNotice: "{{count}} emails weren't sent",

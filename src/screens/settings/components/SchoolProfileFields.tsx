@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WeatherLocationFields } from '../../../components/common/WeatherLocationFields';
-import { Card, Field, FormTextField, Section, SegmentedControl, Select } from '../../../components/ui';
+import {
+  Card,
+  Field,
+  FormTextField,
+  Section,
+  SegmentedControl,
+  Select,
+  TextField,
+} from '../../../components/ui';
+import { usePrefectures } from '../../../hooks/usePrefectures';
 import { getLanguage } from '../../../i18n';
 import { useAuthStore } from '../../../store/authStore';
 import { spacing } from '../../../styles/theme';
@@ -20,6 +29,18 @@ export function SchoolProfileFields({ children }: { children?: ReactNode }): Rea
   const forecastArea = useController({ control, name: 'forecastArea' }).field;
   const language = useController({ control, name: 'language' }).field;
   const timeZone = useController({ control, name: 'timeZone' });
+  const {
+    field: { ref: addressRef, value: address, onChange: setAddress },
+    fieldState: addressState,
+  } = useController({ control, name: 'address' });
+  const prefectures = usePrefectures().data?.items ?? [];
+
+  /** Also fills an empty prefecture, without which an address gives no forecast. */
+  function changeAddress(text: string): void {
+    setAddress(text);
+    const match = prefectures.find(({ name }) => text.includes(name.ja));
+    if (match && !prefecture.value) prefecture.onChange(match.name.ja);
+  }
 
   return (
     <>
@@ -41,10 +62,12 @@ export function SchoolProfileFields({ children }: { children?: ReactNode }): Rea
               forecastArea.onChange(location.forecastArea);
             }}
           />
-          <FormTextField
-            control={control}
-            name="address"
+          <TextField
+            ref={addressRef}
             label={t('profile.address')}
+            value={address}
+            error={addressState.error?.message}
+            onChangeText={changeAddress}
             autoComplete="street-address"
           />
           <Select
