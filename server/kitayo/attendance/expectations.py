@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -31,19 +31,20 @@ def list_unmet_expectations(
     if is_school_closed(session, school.id, day):
         return []
     weekday = str(day.isoweekday())
-    has_event = exists().where(
+    attending_ids = select(AttendanceEvent.student_id).where(
         AttendanceEvent.school_id == school.id,
-        AttendanceEvent.student_id == Student.id,
         AttendanceEvent.at >= get_day_start(day, school.zone),
         AttendanceEvent.at < get_day_end(day, school.zone),
     )
-    is_absent = exists().where(Absence.student_id == Student.id, Absence.day == day)
+    absent_ids = select(Absence.student_id).where(Absence.school_id == school.id, Absence.day == day)
+    # NOT IN is planned as a hash lookup. The statistics rarely include today's rows, so NOT EXISTS becomes a
+    # nested loop that compares every student with every event.
     statement = select(Student).where(
         Student.school_id == school.id,
         Student.active,
         Student.expected_days.has_key(weekday),
-        ~has_event,
-        ~is_absent,
+        Student.id.not_in(attending_ids),
+        Student.id.not_in(absent_ids),
     )
     if student_id is not None:
         statement = statement.where(Student.id == student_id)
