@@ -20,7 +20,7 @@ from faults.checks import WAIT_TIMEOUT_SECONDS, Check, poll_until, wait_until
 from faults.cluster import FAST_SHUTDOWN, IMMEDIATE_SHUTDOWN, Cluster
 from faults.injection import FaultInjector
 from faults.kiosk import Kiosk, Outcome
-from faults.recovery import has_listener_recovered, has_pool_recovered, open_socket
+from faults.recovery import RealtimeClient, has_listener_recovered, has_pool_recovered
 from faults.relay import StallingRelay
 from faults.servers import SERVER_INDEXES, ServerPair, get_from_address
 from faults.taps import SCHOOL_SETTINGS, Tap, create_students, create_tap
@@ -121,15 +121,15 @@ class CheckInScenario:
 
     @contextmanager
     def _check_recovery(self) -> Iterator[None]:
-        """Probe the same processes and sockets that were open before the fault."""
+        """Probe the same processes that were running before the fault."""
         urls = [self._servers.processes[index].url for index in SERVER_INDEXES]
-        with open_socket(self._client, urls[0]) as first, open_socket(self._client, urls[1]) as second:
+        with RealtimeClient(self._client, urls[0]) as first, RealtimeClient(self._client, urls[1]) as second:
             yield
-            for index, socket in enumerate([first, second]):
+            for index, realtime_client in enumerate([first, second]):
                 self._unrecovered_counts.update(
                     pool=not has_pool_recovered(self._client, urls[index]),
                     listener=not has_listener_recovered(
-                        socket, self._client, urls[1 - index], self._probe_student.id
+                        realtime_client, self._client, urls[1 - index], self._probe_student.id
                     ),
                     worker=not poll_until(partial(self._has_sent_mail_since_fault, index)),
                 )
