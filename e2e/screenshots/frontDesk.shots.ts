@@ -46,7 +46,7 @@ test('roster tools', async ({ app, page, demoAccount, saveScreenshot }) => {
   await openRosterTool(app, 'promotion');
   await expect(page.getByText('小6 → 中1')).toBeVisible();
   await saveScreenshot('tools-promotion');
-  await page.getByText(app.t('frontDesk:promotion.withdrawals')).click();
+  await page.getByRole('button', { name: app.t('frontDesk:promotion.withdrawals') }).click();
   await saveScreenshot('tools-withdrawals');
   await app.getButton(app.t('common:close')).click();
   await app.getButton(app.t('common:back')).click();
