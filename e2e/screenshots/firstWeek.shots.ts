@@ -86,6 +86,7 @@ test("a school's first week", async ({ app, page, newAccount, sink, saveScreensh
       .getByRole('button', { name: /\{student\}/ })
       .first()
       .click();
+    await expect(page.getByText(app.t('mail:previewHint'))).toBeHidden();
     await saveScreenshot('week-08-praise');
     await pressButton('mail:preview');
     await pressButton('common:send');
