@@ -100,7 +100,7 @@ test('a test mail that bounces marks the guardian until the address is corrected
   await openStudent(app, account, 'Test A');
   await app.getButton('Edit student').click();
 
-  await app.getButton('Send test email').click();
+  await app.getButton('Send test mail').click();
   await expect(app.page.getByText("Mail to this address didn't arrive")).toBeVisible();
   await app.getButton('Back').click();
   await app.getButton('Fix address').click();

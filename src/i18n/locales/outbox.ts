@@ -79,7 +79,7 @@ export const outbox = defineLocale({
       departure: 'Departure',
       broadcast: 'Broadcast',
       praise: 'Praise',
-      test: 'Test email',
+      test: 'Test mail',
       correction: 'Correction',
       alert: 'Alert to the school',
     },
