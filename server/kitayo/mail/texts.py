@@ -67,7 +67,7 @@ TEXTS = {
         arrival=MailText("{student} has arrived", "{student} arrived at {school} on {time}."),
         departure=MailText("{student} has left", "{student} left {school} on {time}."),
         test=MailText(
-            "Test email from {school}",
+            "Test mail from {school}",
             "This is {school}, checking the email address that we have for {student}.\n"
             "Our notices will come to this address. There is no need to reply.",
         ),

@@ -78,7 +78,7 @@ test("the server's refusal of an address is shown on that field", async () => {
 
 test('a test mail is not offered for an address that is not saved', async () => {
   await renderEditor();
-  expect(screen.getByRole('button', { name: 'Send test email' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send test mail' })).toBeOnTheScreen();
   await enterText('Email', 'other@example.jp');
-  expect(screen.queryByRole('button', { name: 'Send test email' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send test mail' })).toBeNull();
 });
