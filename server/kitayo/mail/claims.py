@@ -46,7 +46,6 @@ _next_id = (
     .where(
         _candidate.status == QUEUED,
         _candidate.claimed_until.is_(None),
-        _candidate.priority <= bindparam("lowest_priority"),
         (_candidate.priority != ATTENDANCE_PRIORITY) | ~_follows_queued_mail,
     )
     .order_by(_candidate.priority, _candidate.occurred_at, _candidate.position)
@@ -92,9 +91,9 @@ class Claim:
     has_bounce_marker: bool
 
 
-def claim_next_delivery(session: Session, lowest_priority: Priority, now: datetime) -> Claim | None:
+def claim_next_delivery(session: Session, now: datetime) -> Claim | None:
     """Claim the most urgent delivery, first cancelling those that have no eligible guardian."""
-    parameters = {"lowest_priority": lowest_priority.value, "deadline": now + CLAIM_DURATION}
+    parameters = {"deadline": now + CLAIM_DURATION}
     while rows := session.execute(CLAIM_STATEMENT, parameters).all():
         delivery = rows[0]
         eligible_rows = [row for row in rows if row.notify or delivery.kind not in ATTENDANCE_KINDS]

@@ -1,10 +1,9 @@
 """The threads that send queued deliveries, each on an SMTP connection of its own."""
 
 import logging
-import queue
 import threading
 import time
-from contextlib import closing, suppress
+from contextlib import closing
 from typing import NamedTuple, Self
 from uuid import UUID
 
@@ -20,8 +19,8 @@ from kitayo.mail.claims import (
     queue_due_retries,
     release_expired_claims,
 )
-from kitayo.mail.models import Priority
 from kitayo.mail.outcomes import record_failure, record_success
+from kitayo.mail.wake_signal import WakeSignal
 
 logger = logging.getLogger(__name__)
 
@@ -36,25 +35,8 @@ class Attempt(NamedTuple):
     error: SendError | None
 
 
-class WakeSignal:
-    """An auto-reset event: setting it releases one waiting thread, or else the next one that waits."""
-
-    def __init__(self) -> None:
-        self._tokens: queue.Queue[None] = queue.Queue(maxsize=1)
-
-    def set(self) -> None:
-        with suppress(queue.Full):
-            self._tokens.put_nowait(None)
-
-    def wait(self) -> None:
-        self._tokens.get()
-
-
 class MailWorker:
-    """As a context manager, runs `connection_count` sender threads.
-
-    When there are several, one takes no bulk mail, so a check-in never waits for a broadcast's connection.
-    """
+    """As a context manager, runs `connection_count` sender threads."""
 
     def __init__(
         self, session_factory: SessionFactory, transport: MailTransport, clock: Clock, connection_count: int
@@ -65,13 +47,10 @@ class MailWorker:
         self._stop_requested = threading.Event()
         # The delivery that each thread is sending, by thread id.
         self._claimed_ids: dict[int, UUID] = {}
-        lowest_priorities = [Priority.BULK] * connection_count
-        if connection_count > 1:
-            lowest_priorities[0] = Priority.INDIVIDUAL
-        self._signals = {priority: WakeSignal() for priority in lowest_priorities}
+        self._signal = WakeSignal()
         self._threads = [
-            threading.Thread(target=self._run_sender, args=[priority], name="mail-sender", daemon=True)
-            for priority in lowest_priorities
+            threading.Thread(target=self._run_sender, name="mail-sender", daemon=True)
+            for _ in range(connection_count)
         ]
 
     def __enter__(self) -> Self:
@@ -88,8 +67,7 @@ class MailWorker:
             thread.join(deadline - time.monotonic())
 
     def wake(self) -> None:
-        for signal in self._signals.values():
-            signal.set()
+        self._signal.set()
 
     def run_maintenance(self) -> None:
         """Queue the retries that are due and recover the claims of dead workers."""
@@ -105,30 +83,29 @@ class MailWorker:
             return
         self.wake()
 
-    def drain_queue(self, connection: MailConnection, lowest_priority: Priority) -> None:
-        """Send deliveries until none of `lowest_priority` or above is left, or the worker stops."""
+    def drain_queue(self, connection: MailConnection) -> None:
+        """Send deliveries until none is left, or the worker stops."""
         attempt = None
-        while claim := self._record_and_claim(attempt, lowest_priority):
+        while claim := self._record_and_claim(attempt):
             # There may be more, so an idle thread looks too.
-            self._signals[Priority.BULK].set()
+            self.wake()
             self._claimed_ids[threading.get_ident()] = claim.mail.id
             attempt = Attempt(claim, _attempt_send(connection, claim))
 
-    def _run_sender(self, lowest_priority: Priority) -> None:
-        signal = self._signals[lowest_priority]
+    def _run_sender(self) -> None:
         with closing(self._transport.create_connection()) as connection:
             while not self._stop_requested.is_set():
                 try:
-                    self.drain_queue(connection, lowest_priority)
+                    self.drain_queue(connection)
                 except Exception:
                     # The thread must survive. Maintenance wakes it again and releases its claim.
                     logger.exception("Mail sender failed")
                 self._claimed_ids.pop(threading.get_ident(), None)
-                signal.wait()
+                self._signal.wait()
         # Passes the stop request on to the next waiting thread.
-        signal.set()
+        self.wake()
 
-    def _record_and_claim(self, attempt: Attempt | None, lowest_priority: Priority) -> Claim | None:
+    def _record_and_claim(self, attempt: Attempt | None) -> Claim | None:
         """Record `attempt` and claim the next delivery, at the cost of one commit per mail.
 
         Retries while the database is down, because an unrecorded success would be sent again.
@@ -143,7 +120,7 @@ class MailWorker:
                         record_success(session, attempt.claim, now)
                     if self._stop_requested.is_set():
                         return None
-                    return claim_next_delivery(session, lowest_priority, now)
+                    return claim_next_delivery(session, now)
             except OperationalError:
                 if self._stop_requested.wait(DATABASE_RETRY_DELAY_SECONDS):
                     raise

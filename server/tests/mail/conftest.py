@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from kitayo.mail.models import Priority
 from kitayo.mail.worker import MailWorker
 from kitayo.students.models import Guardian, Student
 
@@ -16,7 +15,7 @@ def run_worker(session_factory, sink, clock):
 
     def run():
         worker.run_maintenance()
-        worker.drain_queue(connection, Priority.BULK)
+        worker.drain_queue(connection)
 
     yield run
     connection.close()

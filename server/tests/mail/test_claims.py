@@ -4,7 +4,6 @@ import pytest
 
 from kitayo.core.smtp import SendError, SendFailure
 from kitayo.mail.claims import CLAIM_DURATION, claim_next_delivery, extend_claims, release_expired_claims
-from kitayo.mail.models import Priority
 from kitayo.mail.outcomes import record_failure, record_success
 from tests.mail.support import get_counts, send_message
 from tests.support import START_TIME, create_student, record_event
@@ -24,7 +23,7 @@ def run_transaction(session_factory):
 
 @pytest.fixture
 def claim_next(run_transaction):
-    return lambda now=START_TIME: run_transaction(claim_next_delivery, Priority.BULK, now)
+    return lambda now=START_TIME: run_transaction(claim_next_delivery, now)
 
 
 @pytest.fixture
@@ -49,7 +48,7 @@ def test_uncommitted_claim_is_skipped_without_waiting(client, session, add_stude
     addresses = add_students(2)
     send_message(client)
 
-    first = claim_next_delivery(session, Priority.BULK, START_TIME)
+    first = claim_next_delivery(session, START_TIME)
 
     assert [first.mail.to, claim_next().mail.to] == addresses
 
