@@ -29,7 +29,7 @@ export const troubleshooting: Chapter = {
             '端末のWi-Fiを確認します。受付はそのまま使えます（[page offline]）。ほかのアプリが通信できているなら、管理者にご連絡ください。',
           ],
           [
-            '受付に赤い帯が出ている',
+            '受付に「先生へ」と出ている',
             '送れなかったメールか記録があります。ロックを解除し、[mail:segments.outbox]か画面の上の[sync:review]を開きます。',
           ],
           [
@@ -98,7 +98,7 @@ export const troubleshooting: Chapter = {
             'Check the device’s Wi-Fi, and keep using the kiosk ([page offline]). If other apps can connect, tell your administrator.',
           ],
           [
-            'The kiosk shows a red bar',
+            'The kiosk shows a note for staff',
             'A mail or an entry could not be sent. Unlock, then open the [mail:segments.outbox] or tap [sync:review] in the bar.',
           ],
           [
